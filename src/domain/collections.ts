@@ -1,0 +1,95 @@
+/** Operations on immutable arrays. An unchanged array keeps its identity, so it is not rewritten. */
+
+export interface Identified {
+  id: string;
+}
+
+/** Caches the result of `compute` for as long as its argument is reachable. */
+export function memoiseByIdentity<Input extends object, Output>(
+  compute: (input: Input) => Output,
+): (input: Input) => Output {
+  const cache = new WeakMap<Input, Output>();
+  return (input) => {
+    let output = cache.get(input);
+    if (output === undefined) {
+      output = compute(input);
+      cache.set(input, output);
+    }
+    return output;
+  };
+}
+
+const getIdIndex = memoiseByIdentity((records: readonly Identified[]) => {
+  const index = new Map<string, Identified>();
+  for (const record of records) {
+    index.set(record.id, record);
+  }
+  return index;
+});
+
+export function indexById<Row extends Identified>(
+  records: readonly Row[],
+): ReadonlyMap<string, Row> {
+  return getIdIndex(records) as Map<string, Row>;
+}
+
+export function findById<Row extends Identified>(
+  records: readonly Row[],
+  id: string | null | undefined,
+): Row | undefined {
+  return id ? indexById(records).get(id) : undefined;
+}
+
+/** Returns the records with the given `ids`, in that order, and omits unknown ids. */
+export function resolveIds<Row extends Identified>(
+  records: readonly Row[],
+  ids: readonly string[],
+): Row[] {
+  const index = indexById(records);
+  return ids.map((id) => index.get(id)).filter((record) => record !== undefined);
+}
+
+/** Replaces the record that has the id of `record`, or appends `record`. */
+export function upsertRecord<Row extends Identified>(records: Row[], record: Row): Row[] {
+  return indexById(records).has(record.id)
+    ? records.map((existing) => (existing.id === record.id ? record : existing))
+    : [...records, record];
+}
+
+export function updateWhere<Row>(
+  records: Row[],
+  predicate: (record: Row) => boolean,
+  update: (record: Row) => Row,
+): Row[] {
+  return records.some(predicate)
+    ? records.map((record) => (predicate(record) ? update(record) : record))
+    : records;
+}
+
+export function removeWhere<Row>(records: Row[], predicate: (record: Row) => boolean): Row[] {
+  return records.some(predicate) ? records.filter((record) => !predicate(record)) : records;
+}
+
+/** Groups `records` under every key that `getKeys` returns for them. */
+export function groupByKeys<Row, Key>(
+  records: readonly Row[],
+  getKeys: (record: Row) => readonly Key[],
+): Map<Key, Row[]> {
+  const groups = new Map<Key, Row[]>();
+  for (const record of records) {
+    for (const key of getKeys(record)) {
+      const group = groups.get(key);
+      if (group) {
+        group.push(record);
+      } else {
+        groups.set(key, [record]);
+      }
+    }
+  }
+  return groups;
+}
+
+/** Removes `value` if `values` contains it, and appends it otherwise. */
+export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}

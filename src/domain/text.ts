@@ -1,0 +1,56 @@
+const NON_ASCII = /[^ -~]/;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const APOSTROPHES = /[\u2018\u2019]/g;
+const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
+
+const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+
+/** Returns `text` in lower case without accents, for searching. */
+export function foldText(text: string): string {
+  const lowerCase = text.toLowerCase();
+  return NON_ASCII.test(lowerCase)
+    ? lowerCase.normalize('NFD').replace(COMBINING_MARKS, '').replace(APOSTROPHES, "'")
+    : lowerCase;
+}
+
+/** Returns the key under which two names are duplicates. Accents are significant. */
+export function getNameKey(name: string): string {
+  return name.trim().normalize('NFC').toLowerCase();
+}
+
+export function findByName<Named extends { name: string }>(
+  records: readonly Named[],
+  name: string,
+): Named | undefined {
+  const key = getNameKey(name);
+  return records.find((record) => getNameKey(record.name) === key);
+}
+
+export function compareNames(first: string, second: string): number {
+  return nameCollator.compare(first, second);
+}
+
+/** Returns the folded words of `query`. */
+export function splitQuery(query: string): string[] {
+  return foldText(query).split(/\s+/).filter(Boolean);
+}
+
+export function containsAllWords(foldedText: string, words: readonly string[]): boolean {
+  return words.every((word) => foldedText.includes(word));
+}
+
+/** Returns "<name> copy", with `name` truncated so that the result fits `maxLength`. */
+export function createCopyName(name: string, maxLength: number): string {
+  const suffix = ' copy';
+  const prefix = name.slice(0, maxLength - suffix.length).replace(TRAILING_HIGH_SURROGATE, '');
+  return prefix.trimEnd() + suffix;
+}
+
+export function trimToNull(text: string): string | null {
+  return text.trim() || null;
+}
+
+/** Returns "1 item" or "2 items". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}

@@ -1,0 +1,48 @@
+/** Indexes over wear entries. A plan is not a wear, and an item or outfit counts once a day. */
+import { groupByKeys, memoiseByIdentity } from './collections';
+import type { ClothingItem, WearEntry } from './records';
+
+/** Distinct wear dates in ascending order, by item or outfit id. */
+export type WearDateIndex = ReadonlyMap<string, readonly string[]>;
+
+/** Includes plans. */
+export const groupEntriesByDate = memoiseByIdentity((wears: WearEntry[]) =>
+  groupByKeys(wears, (entry) => [entry.date]),
+);
+
+/** Returns the worn entries in ascending order of date. */
+export const getWornEntries = memoiseByIdentity((wears: WearEntry[]): WearEntry[] => {
+  const entriesByDate = groupEntriesByDate(wears);
+  return [...entriesByDate.keys()]
+    .sort()
+    .flatMap((date) => entriesByDate.get(date) ?? [])
+    .filter((entry) => entry.status === 'worn');
+});
+
+function indexDates(wears: WearEntry[], getIds: (entry: WearEntry) => string[]): WearDateIndex {
+  const index = new Map<string, string[]>();
+  for (const entry of getWornEntries(wears)) {
+    for (const id of getIds(entry)) {
+      const dates = index.get(id);
+      if (!dates) {
+        index.set(id, [entry.date]);
+      } else if (dates[dates.length - 1] !== entry.date) {
+        dates.push(entry.date);
+      }
+    }
+  }
+  return index;
+}
+
+export const indexWearDatesByItem = memoiseByIdentity((wears: WearEntry[]) =>
+  indexDates(wears, (entry) => entry.itemIds),
+);
+
+export const indexWearDatesByOutfit = memoiseByIdentity((wears: WearEntry[]) =>
+  indexDates(wears, (entry) => (entry.outfitId ? [entry.outfitId] : [])),
+);
+
+/** Returns hundredths per wear, or null when the item has no price or no wear. */
+export function getCostPerWear(item: ClothingItem, wearCount: number): number | null {
+  return item.price === null || wearCount === 0 ? null : item.price / wearCount;
+}
