@@ -1,0 +1,74 @@
+import type { PaintName } from './types';
+
+/** SVG presentation attributes. */
+interface Paint {
+  fill: string;
+  fillOpacity?: number;
+  stroke?: string;
+  strokeWidth?: number;
+  strokeDasharray?: string;
+}
+
+/** Materials look the same in every theme, so their colours are not theme tokens. */
+const MATERIALS = {
+  undyed: '#C4AD8D',
+  shade: '#21170F',
+  highlight: '#FFFFFF',
+  rubber: '#F8F4EB',
+  rubberOutline: '#A89F90',
+  leather: '#4A382B',
+  brass: '#D2AC5F',
+  brassOutline: '#9C7A38',
+};
+
+/** Below this luma (0 to 255), seams are lighter than the fabric. */
+const DARK_FABRIC_LUMA = 70;
+const OUTLINE_WIDTH = 1.3;
+const SEAM_WIDTH = 1.1;
+
+function parseChannels(hexColour: string): number[] {
+  return [1, 3, 5].map((offset) => parseInt(hexColour.slice(offset, offset + 2), 16));
+}
+
+function mixColours(baseColour: string, addedColour: string, addedFraction: number): string {
+  const addedChannels = parseChannels(addedColour);
+  const channels = parseChannels(baseColour).map((channel, index) =>
+    Math.round(channel + (addedChannels[index] - channel) * addedFraction),
+  );
+  return `rgb(${channels.join(',')})`;
+}
+
+function isDarkColour(hexColour: string): boolean {
+  const [red, green, blue] = parseChannels(hexColour);
+  return 0.299 * red + 0.587 * green + 0.114 * blue < DARK_FABRIC_LUMA;
+}
+
+/** Derives every paint from `colour`, a #RRGGBB value. Null selects an undyed fabric. */
+export function getGarmentPaints(colour: string | null): Record<PaintName, Paint> {
+  const fabric = colour ?? MATERIALS.undyed;
+  const isDark = isDarkColour(fabric);
+  const darken = (fraction: number): string => mixColours(fabric, MATERIALS.shade, fraction);
+  const lighten = (fraction: number): string => mixColours(fabric, MATERIALS.highlight, fraction);
+  const outline = { stroke: isDark ? lighten(0.14) : darken(0.34), strokeWidth: OUTLINE_WIDTH };
+  const seam = {
+    fill: 'none',
+    stroke: isDark ? lighten(0.2) : darken(0.27),
+    strokeWidth: SEAM_WIDTH,
+  };
+  return {
+    fabric: { ...outline, fill: fabric },
+    trim: { ...outline, fill: isDark ? lighten(0.05) : darken(0.05) },
+    lining: { ...outline, fill: darken(isDark ? 0.6 : 0.26) },
+    shadow: { fill: MATERIALS.shade, fillOpacity: isDark ? 0.36 : 0.1 },
+    seam,
+    stitch: { ...seam, strokeWidth: 0.9, strokeDasharray: '2.4 2.6' },
+    knit: { ...seam, stroke: isDark ? lighten(0.12) : darken(0.15) },
+    fringe: { fill: 'none', stroke: darken(0.16), strokeWidth: 2.4 },
+    button: { ...outline, fill: lighten(isDark ? 0.4 : 0.6), strokeWidth: 0.8 },
+    sole: { ...outline, fill: MATERIALS.rubber, stroke: MATERIALS.rubberOutline },
+    lace: { fill: 'none', stroke: isDark ? MATERIALS.rubber : darken(0.4), strokeWidth: 3 },
+    leather: { ...outline, fill: MATERIALS.leather, stroke: MATERIALS.leather },
+    metal: { fill: MATERIALS.brass, stroke: MATERIALS.brassOutline, strokeWidth: 0.8 },
+    wire: { fill: 'none', stroke: MATERIALS.brassOutline, strokeWidth: 3.2 },
+  };
+}
