@@ -4,6 +4,16 @@
  */
 const MILLISECONDS_PER_DAY = 86_400_000;
 
+/** Both dates are inclusive. */
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+}
+
+export function isInRange(date: string, { startDate, endDate }: DateRange): boolean {
+  return date >= startDate && date <= endDate;
+}
+
 export function toLocalDate(instant: Date): string {
   const utcMidnight = Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate());
   return fromDayNumber(utcMidnight / MILLISECONDS_PER_DAY);

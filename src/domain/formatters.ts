@@ -12,6 +12,10 @@ const DATE_STYLES = {
   dayMonth: { day: 'numeric', month: 'short' },
   /** January 2027 */
   monthYear: { month: 'long', year: 'numeric' },
+  /** January */
+  monthLong: { month: 'long' },
+  /** Jan 2027 */
+  monthYearShort: { month: 'short', year: 'numeric' },
   /** Jan */
   month: { month: 'short' },
   /** J */

@@ -10,6 +10,19 @@ export const groupEntriesByDate = memoiseByIdentity((wears: WearEntry[]) =>
   groupByKeys(wears, (entry) => [entry.date]),
 );
 
+/** Returns the entries of `date`, including plans, in the order in which they were added. */
+export function listEntriesOn(wears: WearEntry[], date: string): WearEntry[] {
+  return groupEntriesByDate(wears).get(date) ?? [];
+}
+
+export function listWornEntriesOn(wears: WearEntry[], date: string): WearEntry[] {
+  return listEntriesOn(wears, date).filter((entry) => entry.status === 'worn');
+}
+
+export function listDistinctItemIds(entries: readonly WearEntry[]): string[] {
+  return [...new Set(entries.flatMap((entry) => entry.itemIds))];
+}
+
 /** Returns the worn entries in ascending order of date. */
 export const getWornEntries = memoiseByIdentity((wears: WearEntry[]): WearEntry[] => {
   const entriesByDate = groupEntriesByDate(wears);

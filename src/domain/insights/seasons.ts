@@ -1,0 +1,50 @@
+/** The current seasons come from the user's data, because the date alone implies a hemisphere. */
+import type { AppData } from '../appData';
+import { resolveIds } from '../collections';
+import { SEASONS, type ClothingItem, type Season, type Weather } from '../records';
+import { getPeriodRange } from './periods';
+import { listDailyWears } from './usage';
+
+export interface CurrentSeasons {
+  seasons: Season[];
+  source: 'recentWears' | 'weather';
+}
+
+const MIN_SEASONAL_WEAR_COUNT = 3;
+
+const SEASONS_BY_WEATHER: Record<Weather, Season[]> = {
+  cold: ['winter'],
+  mild: ['spring', 'autumn'],
+  warm: ['summer'],
+};
+
+function isSeasonal({ seasons }: ClothingItem): boolean {
+  return seasons.length > 0 && seasons.length < SEASONS.length;
+}
+
+/**
+ * Returns the season, or the tied seasons, with the most wears of seasonal items in the last 30
+ * days. With fewer than three such wears, returns the seasons of `settings.weather`.
+ */
+export function inferCurrentSeasons(data: AppData, today: string): CurrentSeasons {
+  const recentItemIds = listDailyWears(data, getPeriodRange('thirtyDays', today)).flatMap(
+    ({ itemIds }) => itemIds,
+  );
+  const seasonalWears = resolveIds(data.items, recentItemIds).filter(isSeasonal);
+  if (seasonalWears.length < MIN_SEASONAL_WEAR_COUNT) {
+    return { seasons: SEASONS_BY_WEATHER[data.settings.weather], source: 'weather' };
+  }
+  const wearCounts = SEASONS.map(
+    (season) => seasonalWears.filter((item) => item.seasons.includes(season)).length,
+  );
+  const maxCount = Math.max(...wearCounts);
+  return {
+    seasons: SEASONS.filter((_, index) => wearCounts[index] === maxCount),
+    source: 'recentWears',
+  };
+}
+
+/** An item with no seasons is always in season. */
+export function isInSeason(item: ClothingItem, seasons: readonly Season[]): boolean {
+  return item.seasons.length === 0 || item.seasons.some((season) => seasons.includes(season));
+}
