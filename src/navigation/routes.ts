@@ -3,6 +3,8 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { BatchEntry } from '../domain/batchEntries';
+import type { ItemForm } from '../domain/itemForm';
 
 export type OutfitsSegment = 'saved' | 'today' | 'calendar' | 'trips';
 
@@ -14,8 +16,11 @@ export type TabParamList = {
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  ItemEditor: { itemId?: string; categoryId?: string } | undefined;
-  BatchImport: { categoryId?: string } | undefined;
+  ItemEditor:
+    | { itemId?: string; categoryId?: string; recoveredForm?: ItemForm; pendingUris?: string[] }
+    | undefined;
+  BatchImport:
+    { categoryId?: string; recoveredEntries?: BatchEntry[]; pendingUris?: string[] } | undefined;
   ItemDetail: { itemId: string };
   PhotoViewer: { itemId: string };
   ItemList: { title: string; itemIds: string[] };
