@@ -1,0 +1,103 @@
+/** Explains an idea with the scoring terms that contributed most to it. */
+import { formatDuration } from '../formatters';
+import type { Weather } from '../records';
+import { formatCount } from '../text';
+import { getHarmony, isNeutral } from './colourHarmony';
+import { getColourValue, getRecencyValue, WEIGHTS, type Piece, type Scorer } from './scoring';
+
+const MAX_SENTENCE_COUNT = 2;
+const FREQUENT_WEAR_COUNT = 3;
+const MIN_NOTABLE_DAYS = 14;
+
+interface Reason {
+  /** The weighted value of the term for the piece or pair that `text` names. */
+  contribution: number;
+  text: string;
+}
+
+export function listPairs<Value>(values: readonly Value[]): [Value, Value][] {
+  return values.flatMap((first, index) =>
+    values.slice(index + 1).map((second): [Value, Value] => [first, second]),
+  );
+}
+
+function explainPairing(scorer: Scorer, first: Piece, second: Piece): Reason | null {
+  const count = scorer.history.getPairCounts(first.item.id).get(second.item.id);
+  if (!count) {
+    return null;
+  }
+  const contribution = WEIGHTS.pairing * scorer.getPairingValue(first, second);
+  const names = `${first.item.name} with ${second.item.name}`;
+  if (count.wearCount >= FREQUENT_WEAR_COUNT) {
+    return { contribution, text: `You often wear ${names}.` };
+  }
+  const text =
+    count.outfitCount > 0
+      ? `You pair ${names} in ${formatCount(count.outfitCount, 'saved outfit')}.`
+      : `You’ve worn ${names} before.`;
+  return { contribution, text };
+}
+
+function explainColour(first: Piece, second: Piece): Reason | null {
+  if (!first.colour || !second.colour) {
+    return null;
+  }
+  const contribution = WEIGHTS.colour * getColourValue(first, second);
+  const [accent, base] = isNeutral(first.colour)
+    ? [second.colour, first.colour]
+    : [first.colour, second.colour];
+  switch (getHarmony(accent, base)) {
+    case 'accent':
+      return { contribution, text: `${accent} stands out against ${base.toLowerCase()}.` };
+    case 'complement':
+      return { contribution, text: `${accent} and ${base.toLowerCase()} set each other off.` };
+    case 'neutral':
+      return { contribution, text: `${base} and ${accent.toLowerCase()} are an easy match.` };
+    default:
+      return null;
+  }
+}
+
+function explainRecency(scorer: Scorer, { item }: Piece): Reason | null {
+  const dayCount = scorer.history.getDaysSinceWorn(item.id);
+  const contribution = WEIGHTS.recency * getRecencyValue(dayCount);
+  if (dayCount === null) {
+    return { contribution, text: `${item.name} could do with a first outing.` };
+  }
+  return dayCount >= MIN_NOTABLE_DAYS
+    ? { contribution, text: `You last wore ${item.name} ${formatDuration(dayCount)} ago.` }
+    : null;
+}
+
+function explainOccasion(pieces: readonly Piece[], occasionName: string): Reason | null {
+  const matches = pieces.filter((piece) => piece.suitsOccasion);
+  if (matches.length === 0) {
+    return null;
+  }
+  const subject = matches.length === pieces.length ? 'all of these' : matches[0].item.name;
+  return { contribution: WEIGHTS.occasion, text: `You choose ${subject} for ${occasionName}.` };
+}
+
+function sortReasons(reasons: (Reason | null)[]): Reason[] {
+  return reasons
+    .filter((reason) => reason !== null)
+    .sort((first, second) => second.contribution - first.contribution);
+}
+
+export function explainIdea(
+  scorer: Scorer,
+  pieces: readonly Piece[],
+  weather: Weather,
+  occasionName: string | undefined,
+): string {
+  const pairs = listPairs(pieces);
+  const reasonsByTerm = [
+    occasionName ? [explainOccasion(pieces, occasionName)] : [],
+    pairs.map(([first, second]) => explainPairing(scorer, first, second)),
+    pieces.map((piece) => explainRecency(scorer, piece)),
+    pairs.map(([first, second]) => explainColour(first, second)),
+  ];
+  const bestReasons = reasonsByTerm.flatMap((reasons) => sortReasons(reasons).slice(0, 1));
+  const sentences = sortReasons(bestReasons).map(({ text }) => text);
+  return sentences.slice(0, MAX_SENTENCE_COUNT).join(' ') || `A whole outfit for a ${weather} day.`;
+}

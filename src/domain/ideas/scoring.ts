@@ -1,0 +1,160 @@
+/**
+ * The score of an outfit is the mean score of its pieces plus the mean score of its pairs, so
+ * outfits of different sizes are comparable. Each is a weighted sum of the terms in `WEIGHTS`.
+ */
+import type { AppData } from '../appData';
+import { indexById } from '../collections';
+import { matchColourName, type ColourName } from '../colours';
+import { toDayNumber } from '../dates';
+import { GARMENTS, type GarmentRole } from '../garments';
+import type { ClothingItem, Weather } from '../records';
+import { getHarmony, HARMONY_VALUES } from './colourHarmony';
+import { createHistory, createOccasionMatcher, type History } from './history';
+import { isPairBlocked } from './pairingRules';
+import { isNameUnsuitable } from './weather';
+
+export const WEIGHTS = {
+  /** Pair term: how often two pieces appear together in saved outfits and wears. */
+  pairing: 1.2,
+  /** Pair term: the harmony of two colours. */
+  colour: 1.2,
+  /** Piece term: the piece is used for the chosen occasion. */
+  occasion: 4,
+  /** Piece term: the time since the piece was last worn. */
+  recency: 1,
+  /** Piece term: a penalty for a name that does not suit the weather. */
+  weather: 5,
+  /** Piece term: deterministic variation between days and between shuffles. */
+  rotation: 1,
+};
+
+const FULL_RECENCY_DAYS = 42;
+const RECENT_WEAR_PENALTY = 3;
+const NEVER_WORN_VALUE = 0.6;
+const ROTATION_PERIOD_DAYS = 4;
+const ROTATION_PENALTY = 3;
+
+export interface Conditions {
+  today: string;
+  /** Null disables the weather term. */
+  weather: Weather | null;
+  occasionId: string | null;
+  /** `count` seeds the variation; `previousIds` are the items of the idea to replace. */
+  shuffle?: { count: number; previousIds: readonly string[] };
+}
+
+/** An item with the values that the search reads, computed once. */
+export interface Piece {
+  item: ClothingItem;
+  role: GarmentRole;
+  colour: ColourName | null;
+  suitsOccasion: boolean;
+  score: number;
+}
+
+export interface Scorer {
+  history: History;
+  createPiece: (item: ClothingItem) => Piece;
+  /** Returns false when a pairing rule separates `piece` from one of `others`. */
+  canCombine: (piece: Piece, others: readonly Piece[]) => boolean;
+  getPairingValue: (first: Piece, second: Piece) => number;
+  scoreOutfit: (pieces: readonly Piece[]) => number;
+}
+
+/** Increases from about -3 on the day after a wear, through 0 after 11 days, to about 1. */
+export function getRecencyValue(daysSinceWorn: number | null): number {
+  if (daysSinceWorn === null) {
+    return NEVER_WORN_VALUE;
+  }
+  return Math.min(daysSinceWorn / FULL_RECENCY_DAYS, 1) - RECENT_WEAR_PENALTY / daysSinceWorn;
+}
+
+export function getColourValue(first: Piece, second: Piece): number {
+  return HARMONY_VALUES[getHarmony(first.colour, second.colour)];
+}
+
+/** Returns an integer below 2^16 from the last characters of `id`, which are random in a UUID. */
+function hashId(id: string): number {
+  let hash = 0;
+  for (let index = Math.max(0, id.length - 6); index < id.length; index += 1) {
+    hash = (hash * 251 + id.charCodeAt(index)) % 65_521;
+  }
+  return hash;
+}
+
+/**
+ * The result is a pseudorandom value in [0, 1), less a penalty. The penalty applies to the previous
+ * idea in a shuffle, and otherwise to each item on one day of every period, so that no item
+ * ranks first every day when the user logs no wears.
+ */
+function createRotationTerm({ today, shuffle }: Conditions): (itemId: string) => number {
+  const dayNumber = toDayNumber(today);
+  const seed = dayNumber + 1009 * (shuffle?.count ?? 0);
+  return (itemId) => {
+    const hash = hashId(itemId);
+    const isPenalised = shuffle
+      ? shuffle.previousIds.includes(itemId)
+      : (hash + dayNumber) % ROTATION_PERIOD_DAYS === 0;
+    const noise = (Math.abs(Math.sin(hash * 12.9898 + seed * 78.233)) * 43_758.5453) % 1;
+    return isPenalised ? noise - ROTATION_PENALTY : noise;
+  };
+}
+
+export function createScorer(data: AppData, conditions: Conditions): Scorer {
+  const { today, weather, occasionId } = conditions;
+  const history = createHistory(data, today);
+  const matchesOccasion = createOccasionMatcher(data, occasionId);
+  const getRotationValue = createRotationTerm(conditions);
+  const categoriesById = indexById(data.categories);
+
+  function createPiece(item: ClothingItem): Piece {
+    const suitsOccasion = matchesOccasion(item);
+    const score =
+      WEIGHTS.occasion * (suitsOccasion ? 1 : 0) +
+      WEIGHTS.recency * getRecencyValue(history.getDaysSinceWorn(item.id)) +
+      WEIGHTS.weather * (weather && isNameUnsuitable(item, weather) ? -1 : 0) +
+      WEIGHTS.rotation * getRotationValue(item.id);
+    const { role } = GARMENTS[categoriesById.get(item.categoryId)?.icon ?? 'hanger'];
+    return { item, role, colour: matchColourName(item.colour), suitsOccasion, score };
+  }
+
+  function getPairingValue(first: Piece, second: Piece): number {
+    const count = history.getPairCounts(first.item.id).get(second.item.id);
+    const total = count ? count.outfitCount + count.wearCount : 0;
+    return total / (total + 1);
+  }
+
+  function scoreOutfit(pieces: readonly Piece[]): number {
+    let pieceTotal = 0;
+    let pairTotal = 0;
+    for (let index = 0; index < pieces.length; index += 1) {
+      pieceTotal += pieces[index].score;
+      for (let earlierIndex = 0; earlierIndex < index; earlierIndex += 1) {
+        pairTotal +=
+          WEIGHTS.pairing * getPairingValue(pieces[earlierIndex], pieces[index]) +
+          WEIGHTS.colour * getColourValue(pieces[earlierIndex], pieces[index]);
+      }
+    }
+    const pairCount = (pieces.length * (pieces.length - 1)) / 2;
+    return pieceTotal / pieces.length + pairTotal / Math.max(pairCount, 1);
+  }
+
+  function canCombine(piece: Piece, others: readonly Piece[]): boolean {
+    return !others.some((other) => isPairBlocked(data.pairingRules, piece.item.id, other.item.id));
+  }
+
+  return { history, createPiece, canCombine, getPairingValue, scoreOutfit };
+}
+
+/** Sorts `candidates` by the score of the outfit that each makes with `pieces`, best first. */
+export function rankAdditions(
+  scorer: Scorer,
+  pieces: readonly Piece[],
+  candidates: readonly Piece[],
+): Piece[] {
+  return candidates
+    .filter((piece) => scorer.canCombine(piece, pieces))
+    .map((piece) => ({ piece, score: scorer.scoreOutfit([...pieces, piece]) }))
+    .sort((first, second) => second.score - first.score)
+    .map(({ piece }) => piece);
+}

@@ -1,0 +1,186 @@
+import type { AppData } from '../appData';
+import { findById, removeWhere } from '../collections';
+import { toLocalNoon } from '../dates';
+import type { GarmentRole } from '../garments';
+import type { ClothingItem, Weather } from '../records';
+import {
+  completeOutfits,
+  createPool,
+  listWearablePieces,
+  type Pool,
+  type Search,
+} from './outfitSearch';
+import { explainIdea } from './reasons';
+import {
+  createScorer,
+  getColourValue,
+  rankAdditions,
+  type Conditions,
+  type Piece,
+  type Scorer,
+} from './scoring';
+import { describeMissingFootwear, describeShortage, type Shortage } from './shortages';
+import { listCommonSeasons, suitsAnySeason, WEATHER_SEASONS } from './weather';
+
+export interface IdeaRequest extends Conditions {
+  weather: Weather;
+  /** Items that the idea must contain, unless they are unavailable or break a rule. */
+  lockedIds?: readonly string[];
+  /** Items that the idea contains if it can be completed with them. */
+  keptIds?: readonly string[];
+}
+
+export interface Idea {
+  /** In display order. */
+  items: ClothingItem[];
+  reason: string;
+  /** Says why the idea has no shoes; null when it has them. */
+  footwearNote: string | null;
+}
+
+export type Suggestion = { idea: Idea; shortage?: never } | { idea?: never; shortage: Shortage };
+
+const SHORTLIST_LENGTH = 8;
+const BRANCH_COUNTS = [6, 2, 1, 1];
+const DISPLAY_ORDER: GarmentRole[] = [
+  'onePiece',
+  'top',
+  'outerwear',
+  'bottom',
+  'footwear',
+  'accessory',
+  'other',
+];
+
+/** Returns the pieces of `itemIds`, without those that conflict with an earlier one. */
+function selectCompatible(search: Search, pieces: Piece[], itemIds: readonly string[]): Piece[] {
+  const selected: Piece[] = [];
+  for (const itemId of new Set(itemIds)) {
+    const piece = pieces.find(({ item }) => item.id === itemId);
+    if (piece && search.scorer.canCombine(piece, selected)) {
+      const items = [...selected, piece].map(({ item }) => item);
+      if (listCommonSeasons(items, WEATHER_SEASONS[search.weather]).length > 0) {
+        selected.push(piece);
+      }
+    }
+  }
+  return selected;
+}
+
+/**
+ * Yields a ranked shortlist: the best candidates, and the best of those that have appeared with
+ * the first of `pieces`. The remaining candidates follow, for when pairing rules reject it.
+ */
+function* orderCandidates(scorer: Scorer, candidates: Piece[], pieces: Piece[]): Generator<Piece> {
+  const shortlist = candidates.slice(0, SHORTLIST_LENGTH);
+  if (pieces.length > 0) {
+    const pairCounts = scorer.history.getPairCounts(pieces[0].item.id);
+    const partners = candidates.filter(({ item }) => pairCounts.has(item.id));
+    shortlist.push(...partners.slice(0, SHORTLIST_LENGTH));
+  }
+  const shortlisted = new Set(shortlist);
+  yield* rankAdditions(scorer, pieces, [...shortlisted]);
+  yield* candidates.filter((piece) => !shortlisted.has(piece));
+}
+
+/** Tries each of `fixedPieceSets` in order with shoes, and only then without. */
+function findBestOutfit(search: Search, fixedPieceSets: Piece[][]): Piece[] | undefined {
+  for (const requiresFootwear of [true, false]) {
+    for (const fixedPieces of fixedPieceSets) {
+      const [best] = completeOutfits({ ...search, requiresFootwear }, fixedPieces)
+        .map((outfit) => ({ outfit, score: search.scorer.scoreOutfit(outfit) }))
+        .sort((first, second) => second.score - first.score);
+      if (best) {
+        return best.outfit;
+      }
+    }
+  }
+  return undefined;
+}
+
+/** Adds outerwear that has no penalty and no colour clash, if `pool` has any. */
+function addOptionalOuterwear(scorer: Scorer, pool: Pool, outfit: Piece[]): Piece[] {
+  if (outfit.some(({ role }) => role === 'outerwear')) {
+    return outfit;
+  }
+  const items = outfit.map(({ item }) => item);
+  const seasons = listCommonSeasons(items, WEATHER_SEASONS.mild);
+  const candidates = (pool.get('outerwear') ?? []).filter(
+    (piece) =>
+      piece.score > 0 &&
+      suitsAnySeason(piece.item, seasons) &&
+      outfit.every((other) => getColourValue(piece, other) >= 0),
+  );
+  return [...outfit, ...rankAdditions(scorer, outfit, candidates).slice(0, 1)];
+}
+
+function findSuggestion(data: AppData, request: IdeaRequest): Suggestion {
+  const { weather, lockedIds = [], keptIds = [], shuffle } = request;
+  const scorer = createScorer(data, request);
+  const pieces = listWearablePieces(data, scorer, weather);
+  const pool = createPool(pieces);
+  const search: Search = {
+    scorer,
+    pool,
+    weather,
+    requiresFootwear: true,
+    orderCandidates: (candidates, chosen) => orderCandidates(scorer, candidates, chosen),
+    getBranchCount: (_role, depth) => BRANCH_COUNTS[depth],
+  };
+  const lockedPieces = selectCompatible(search, pieces, lockedIds);
+  const keptPieces = selectCompatible(search, pieces, [...lockedIds, ...keptIds]);
+  let outfit = findBestOutfit(search, [keptPieces, lockedPieces]);
+  if (!outfit) {
+    return { shortage: describeShortage(data, pool, lockedPieces, weather) };
+  }
+
+  const hasFootwear = outfit.some(({ role }) => role === 'footwear');
+  const isRepeat = (candidate: Piece[]): boolean =>
+    candidate.every(({ item }) => shuffle?.previousIds.includes(item.id));
+  if (keptIds.length === 0 && isRepeat(outfit)) {
+    const otherSearch = { ...search, requiresFootwear: hasFootwear, isExcluded: isRepeat };
+    outfit = completeOutfits(otherSearch, lockedPieces)[0] ?? outfit;
+  }
+  if (weather === 'mild' && keptIds.length === 0) {
+    outfit = addOptionalOuterwear(scorer, pool, outfit);
+  }
+
+  const sortedPieces = [...outfit].sort(
+    (first, second) => DISPLAY_ORDER.indexOf(first.role) - DISPLAY_ORDER.indexOf(second.role),
+  );
+  const occasionName = findById(data.occasions, request.occasionId)?.name;
+  return {
+    idea: {
+      items: sortedPieces.map(({ item }) => item),
+      reason: explainIdea(scorer, sortedPieces, weather, occasionName),
+      footwearNote: hasFootwear ? null : describeMissingFootwear(data, pool, weather),
+    },
+  };
+}
+
+/** Returns `data` without the items and outfits that were created on `today`. */
+function getStartOfDayData(data: AppData, today: string): AppData {
+  const midnight = new Date(toLocalNoon(today).setHours(0)).toISOString();
+  const isNew = (record: { createdAt: string }): boolean => record.createdAt >= midnight;
+  return {
+    ...data,
+    items: removeWhere(data.items, isNew),
+    outfits: removeWhere(data.outfits, isNew),
+  };
+}
+
+/**
+ * Returns the best idea, or what the wardrobe lacks. The first idea of a day (no occasion, lock or
+ * shuffle) uses the wardrobe as the day began, unless that yields no idea with shoes.
+ */
+export function suggestIdea(data: AppData, request: IdeaRequest): Suggestion {
+  const { occasionId, shuffle, lockedIds = [], keptIds = [] } = request;
+  const isFirstIdea = !occasionId && !shuffle && lockedIds.length + keptIds.length === 0;
+  if (isFirstIdea) {
+    const suggestion = findSuggestion(getStartOfDayData(data, request.today), request);
+    if (suggestion.idea?.footwearNote === null) {
+      return suggestion;
+    }
+  }
+  return findSuggestion(data, request);
+}
