@@ -1,14 +1,23 @@
 /** Indexes over wear entries. A plan is not a wear, and an item or outfit counts once a day. */
-import { groupByKeys, memoiseByIdentity } from './collections';
+import { memoiseByIdentity } from './collections';
 import type { ClothingItem, WearEntry } from './records';
 
 /** Distinct wear dates in ascending order, by item or outfit id. */
 export type WearDateIndex = ReadonlyMap<string, readonly string[]>;
 
-/** Includes plans. */
-export const groupEntriesByDate = memoiseByIdentity((wears: WearEntry[]) =>
-  groupByKeys(wears, (entry) => [entry.date]),
-);
+/** Includes plans. The indexes here use `forEach`, which is faster than `for...of` without a JIT. */
+export const groupEntriesByDate = memoiseByIdentity((wears: WearEntry[]) => {
+  const entriesByDate = new Map<string, WearEntry[]>();
+  wears.forEach((entry) => {
+    const entries = entriesByDate.get(entry.date);
+    if (entries) {
+      entries.push(entry);
+    } else {
+      entriesByDate.set(entry.date, [entry]);
+    }
+  });
+  return entriesByDate;
+});
 
 /** Returns the entries of `date`, including plans, in the order in which they were added. */
 export function listEntriesOn(wears: WearEntry[], date: string): WearEntry[] {
@@ -34,16 +43,16 @@ export const getWornEntries = memoiseByIdentity((wears: WearEntry[]): WearEntry[
 
 function indexDates(wears: WearEntry[], getIds: (entry: WearEntry) => string[]): WearDateIndex {
   const index = new Map<string, string[]>();
-  for (const entry of getWornEntries(wears)) {
-    for (const id of getIds(entry)) {
+  getWornEntries(wears).forEach((entry) => {
+    getIds(entry).forEach((id) => {
       const dates = index.get(id);
       if (!dates) {
         index.set(id, [entry.date]);
       } else if (dates[dates.length - 1] !== entry.date) {
         dates.push(entry.date);
       }
-    }
-  }
+    });
+  });
   return index;
 }
 

@@ -33,13 +33,13 @@ describe('buildCalendarDay', () => {
 });
 
 describe('summariseWears', () => {
-  it('counts each item once a day within the months', () => {
+  it('counts each item once a day within the month', () => {
     const wears = [
       ...buildWears(['2026-12-31', '2027-01-01', '2027-01-01']),
       ...buildWears(['2027-01-02'], ['jeans', 'tee']),
     ];
 
-    expect(summariseWears(buildData({ items, wears }), ['2027-01'])).toEqual({
+    expect(summariseWears(buildData({ items, wears }), '2027-01')).toEqual({
       dayCount: 2,
       wearCount: 3,
       itemCounts: [

@@ -2,7 +2,12 @@ import type { AppData } from '../appData';
 import { resolveIds } from '../collections';
 import { addDays, isInRange } from '../dates';
 import type { ClothingItem, Trip, WearEntry } from '../records';
-import { listDistinctItemIds, listEntriesOn, listWornEntriesOn } from '../wearHistory';
+import {
+  groupEntriesByDate,
+  listDistinctItemIds,
+  listEntriesOn,
+  listWornEntriesOn,
+} from '../wearHistory';
 import { countItems, type ItemCount } from './itemCounts';
 import { listMonthDates, splitIntoWeeks } from './months';
 
@@ -23,6 +28,17 @@ export interface WearSummary {
   itemCounts: ItemCount[];
 }
 
+export interface MonthView {
+  /** Null for each day of an adjacent month. */
+  weeks: (CalendarDay | null)[][];
+  summary: WearSummary;
+}
+
+/** Scanning for one month is faster than indexing every entry by date. */
+function filterEntries(wears: WearEntry[], datePrefix: string): WearEntry[] {
+  return wears.filter((entry) => entry.date.startsWith(datePrefix));
+}
+
 export function buildCalendarDay(data: AppData, date: string): CalendarDay {
   const wornEntries = listWornEntriesOn(data.wears, date);
   const entries = wornEntries.length > 0 ? wornEntries : listEntriesOn(data.wears, date);
@@ -34,21 +50,11 @@ export function buildCalendarDay(data: AppData, date: string): CalendarDay {
   };
 }
 
-/** Returns the weeks of `month`, with null for each day of an adjacent month. */
-export function buildMonthWeeks(
-  data: AppData,
-  month: string,
-  firstWeekday: number,
-): (CalendarDay | null)[][] {
-  return splitIntoWeeks(listMonthDates(month), firstWeekday).map((week) =>
-    week.map((date) => (date === null ? null : buildCalendarDay(data, date))),
-  );
-}
-
-export function summariseWears(data: AppData, months: readonly string[]): WearSummary {
-  const itemIdsByDay = months
-    .flatMap(listMonthDates)
-    .map((date) => listDistinctItemIds(listWornEntriesOn(data.wears, date)))
+/** `datePrefix` is a month (YYYY-MM) or a year (YYYY). */
+export function summariseWears(data: AppData, datePrefix: string): WearSummary {
+  const wears = filterEntries(data.wears, datePrefix);
+  const itemIdsByDay = [...groupEntriesByDate(wears).keys()]
+    .map((date) => listDistinctItemIds(listWornEntriesOn(wears, date)))
     .filter((itemIds) => itemIds.length > 0);
   const itemCounts = countItems(data.items, itemIdsByDay.flat());
   return {
@@ -56,6 +62,14 @@ export function summariseWears(data: AppData, months: readonly string[]): WearSu
     wearCount: itemCounts.reduce((total, { count }) => total + count, 0),
     itemCounts,
   };
+}
+
+export function buildMonthView(data: AppData, month: string, firstWeekday: number): MonthView {
+  const monthData = { ...data, wears: filterEntries(data.wears, month) };
+  const weeks = splitIntoWeeks(listMonthDates(month), firstWeekday).map((week) =>
+    week.map((date) => (date === null ? null : buildCalendarDay(monthData, date))),
+  );
+  return { weeks, summary: summariseWears(monthData, month) };
 }
 
 /** Counts the consecutive days with a wear that end today or, before today is logged, yesterday. */

@@ -1,22 +1,19 @@
-import type { AppData } from '../appData';
-import { groupItemsByCategory, sortCategories } from '../categories';
-import { groupByKeys, resolveIds } from '../collections';
-import { COLOUR_NAMES, COLOUR_VALUES, matchColourName } from '../colours';
-import { listLabels } from '../itemLabels';
-import { getActiveItems } from '../items';
-import type { ClothingItem } from '../records';
-import type { WearCounts } from './usage';
+import { findById } from '../collections';
+import { COLOUR_VALUES, matchColourName } from '../colours';
+import type { Category, ClothingItem } from '../records';
+import { getNameKey } from '../text';
+import type { ItemUsage } from './usage';
 
 export type BreakdownField = 'category' | 'colour' | 'brand';
 
-interface ItemGroup {
+interface Group {
   label: string;
-  items: ClothingItem[];
-  /** The sRGB value of a colour group. */
+  /** The sRGB value of a named colour. */
   colourValue?: string;
 }
 
-export interface BreakdownRow extends ItemGroup {
+export interface BreakdownRow extends Group {
+  items: ClothingItem[];
   /** How many of `items` were worn in the period. */
   wornCount: number;
 }
@@ -28,54 +25,56 @@ export interface Breakdown {
   missingItems: ClothingItem[];
 }
 
-function groupByCategory(data: AppData, items: ClothingItem[]): ItemGroup[] {
-  const itemsByCategory = groupItemsByCategory(items);
-  return sortCategories(data.categories).map(({ id, name }) => ({
-    label: name,
-    items: itemsByCategory.get(id) ?? [],
-  }));
+/** Calls `getGroup` once for each distinct value of `field`. Labels are compared ignoring case. */
+function buildBreakdown(
+  usage: readonly ItemUsage[],
+  field: 'categoryId' | 'colour' | 'brand',
+  getGroup: (value: string) => Group,
+): Breakdown {
+  const rowsByLabel = new Map<string, BreakdownRow>();
+  const rowsByValue = new Map<string, BreakdownRow>();
+  const missingItems: ClothingItem[] = [];
+
+  function registerValue(value: string): BreakdownRow {
+    const group = getGroup(value);
+    const key = getNameKey(group.label);
+    const row = rowsByLabel.get(key) ?? { ...group, items: [], wornCount: 0 };
+    rowsByLabel.set(key, row);
+    rowsByValue.set(value, row);
+    return row;
+  }
+
+  for (const { item, wearCount } of usage) {
+    const value = item[field];
+    if (value) {
+      const row = rowsByValue.get(value) ?? registerValue(value);
+      row.items.push(item);
+      row.wornCount += wearCount > 0 ? 1 : 0;
+    } else {
+      missingItems.push(item);
+    }
+  }
+  const rows = [...rowsByLabel.values()].sort(
+    (first, second) => second.items.length - first.items.length,
+  );
+  return { rows, missingItems };
 }
 
 /** Text that names no known colour, such as "Floral", is grouped under "Other". */
-function groupByColour(items: ClothingItem[]): ItemGroup[] {
-  const itemsByName = groupByKeys(items, ({ colour }) => (colour ? [matchColourName(colour)] : []));
-  const namedGroups = COLOUR_NAMES.map((name) => ({
-    label: name,
-    items: itemsByName.get(name) ?? [],
-    colourValue: COLOUR_VALUES[name],
-  }));
-  return [...namedGroups, { label: 'Other', items: itemsByName.get(null) ?? [] }];
-}
-
-function groupByBrand(items: ClothingItem[]): ItemGroup[] {
-  return listLabels(items, 'brand').map(({ name, itemIds }) => ({
-    label: name,
-    items: resolveIds(items, itemIds),
-  }));
+function getColourGroup(colour: string): Group {
+  const name = matchColourName(colour);
+  return name ? { label: name, colourValue: COLOUR_VALUES[name] } : { label: 'Other' };
 }
 
 export function buildBreakdowns(
-  data: AppData,
-  wearCounts: WearCounts,
+  usage: readonly ItemUsage[],
+  categories: Category[],
 ): Record<BreakdownField, Breakdown> {
-  const items = getActiveItems(data.items);
-  const buildRows = (groups: ItemGroup[]): BreakdownRow[] =>
-    groups
-      .filter((group) => group.items.length > 0)
-      .map((group) => ({
-        ...group,
-        wornCount: group.items.filter(({ id }) => wearCounts.has(id)).length,
-      }))
-      .sort((first, second) => second.items.length - first.items.length);
   return {
-    category: { rows: buildRows(groupByCategory(data, items)), missingItems: [] },
-    colour: {
-      rows: buildRows(groupByColour(items)),
-      missingItems: items.filter((item) => !item.colour),
-    },
-    brand: {
-      rows: buildRows(groupByBrand(items)),
-      missingItems: items.filter((item) => item.brand === null),
-    },
+    category: buildBreakdown(usage, 'categoryId', (id) => ({
+      label: findById(categories, id)?.name ?? 'Other',
+    })),
+    colour: buildBreakdown(usage, 'colour', getColourGroup),
+    brand: buildBreakdown(usage, 'brand', (label) => ({ label })),
   };
 }

@@ -1,9 +1,8 @@
 import type { AppData } from '../appData';
 import { addDays } from '../dates';
-import { getActiveItems } from '../items';
 import type { ClothingItem } from '../records';
-import { indexWearDatesByItem } from '../wearHistory';
 import { inferCurrentSeasons, isInSeason, type CurrentSeasons } from './seasons';
+import type { ItemUsage } from './usage';
 
 export const IDLE_DAY_COUNT = 90;
 
@@ -16,25 +15,29 @@ export interface IdleItems {
   inNoOutfit: ClothingItem[];
 }
 
-export function findIdleItems(data: AppData, today: string): IdleItems {
-  const items = getActiveItems(data.items);
-  const wearDates = indexWearDatesByItem(data.wears);
-  const currentSeasons = inferCurrentSeasons(data, today);
-  const cutoffDate = addDays(today, -IDLE_DAY_COUNT);
-  const outfitItemIds = new Set(data.outfits.flatMap((outfit) => outfit.itemIds));
-  const notWornLately = items
-    .flatMap((item) => {
-      const lastDate = wearDates.get(item.id)?.at(-1);
-      return lastDate && lastDate <= cutoffDate && isInSeason(item, currentSeasons.seasons)
-        ? { item, lastWornTime: Date.parse(lastDate) }
-        : [];
-    })
-    .sort((first, second) => first.lastWornTime - second.lastWornTime)
+function listNotWornSince(usage: readonly ItemUsage[], cutoffDate: string): ClothingItem[] {
+  return usage
+    .filter(({ wearDates }) => wearDates[wearDates.length - 1] <= cutoffDate)
+    .map(({ item, wearDates }) => ({ item, time: Date.parse(wearDates[wearDates.length - 1]) }))
+    .sort((first, second) => first.time - second.time)
     .map(({ item }) => item);
+}
+
+export function findIdleItems(
+  data: AppData,
+  usage: readonly ItemUsage[],
+  today: string,
+): IdleItems {
+  const currentSeasons = inferCurrentSeasons(data, today);
+  const outfitItemIds = new Set<string>();
+  data.outfits.forEach((outfit) => outfit.itemIds.forEach((id) => outfitItemIds.add(id)));
+  const wornInSeason = usage.filter(
+    ({ item, wearDates }) => wearDates.length > 0 && isInSeason(item, currentSeasons.seasons),
+  );
   return {
     currentSeasons,
-    notWornLately,
-    neverWorn: items.filter(({ id }) => !wearDates.has(id)),
-    inNoOutfit: items.filter(({ id }) => !outfitItemIds.has(id)),
+    notWornLately: listNotWornSince(wornInSeason, addDays(today, -IDLE_DAY_COUNT)),
+    neverWorn: usage.filter(({ wearDates }) => wearDates.length === 0).map(({ item }) => item),
+    inNoOutfit: usage.filter(({ item }) => !outfitItemIds.has(item.id)).map(({ item }) => item),
   };
 }

@@ -13,7 +13,7 @@ import {
 } from './money';
 import { buildTimeline, getPeriodRange, type Period, type TimelineBar } from './periods';
 import { buildRankings, type Rankings } from './rankings';
-import { countWearsByItem, listDailyWears } from './usage';
+import { listDailyWears, listItemUsage } from './usage';
 
 export interface Insights {
   period: Period;
@@ -34,20 +34,20 @@ export interface Insights {
 
 export function computeInsights(data: AppData, period: Period, today: string): Insights {
   const items = getActiveItems(data.items);
-  const dailyWears = listDailyWears(data, getPeriodRange(period, today));
-  const wearCounts = countWearsByItem(dailyWears);
-  const wornItems = items.filter(({ id }) => wearCounts.has(id));
+  const range = getPeriodRange(period, today);
+  const usage = listItemUsage(data, range);
+  const wornUsage = usage.filter(({ wearCount }) => wearCount > 0);
   return {
     period,
     items,
-    wornItems,
-    unwornItems: items.filter(({ id }) => !wearCounts.has(id)),
+    wornItems: wornUsage.map(({ item }) => item),
+    unwornItems: usage.filter(({ wearCount }) => wearCount === 0).map(({ item }) => item),
     value: sumPrices(items),
-    wearBars: buildTimeline(dailyWears, period, today),
-    breakdowns: buildBreakdowns(data, wearCounts),
+    wearBars: buildTimeline(listDailyWears(data, range), period, today),
+    breakdowns: buildBreakdowns(usage, data.categories),
     spending: summariseSpending(data.items, period, today),
     sales: summariseSales(data.items, period, today),
-    rankings: buildRankings(wornItems, wearCounts, data.wears),
-    idleItems: findIdleItems(data, today),
+    rankings: buildRankings(wornUsage),
+    idleItems: findIdleItems(data, usage, today),
   };
 }

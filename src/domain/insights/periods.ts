@@ -1,6 +1,5 @@
 import { addMonths, getFirstDate, getMonth, listMonths, MONTHS_PER_YEAR } from '../calendar/months';
-import { groupByKeys } from '../collections';
-import { addDays, countDaysBetween, type DateRange } from '../dates';
+import { addDays, type DateRange } from '../dates';
 
 export const PERIODS = ['thirtyDays', 'twelveMonths', 'allTime'] as const;
 
@@ -15,7 +14,8 @@ const SHORT_PERIOD_DAY_COUNT = 30;
 export interface TimelineBar {
   startDate: string;
   value: number;
-  itemIds: string[];
+  /** The values that `value` is the sum of. */
+  parts: DatedValue[];
 }
 
 /** An amount on one date, and the items that it comes from. */
@@ -34,34 +34,20 @@ export function getPeriodRange(period: Period, today: string): DateRange {
   return { startDate: startDates[period], endDate: today };
 }
 
-interface Intervals {
-  startDates: string[];
-  getStartDate: (date: string) => string;
-}
-
-function createShortIntervals(today: string): Intervals {
+function listShortStartDates(today: string): string[] {
   const { startDate } = getPeriodRange('thirtyDays', today);
-  const startDates = Array.from(
-    { length: SHORT_PERIOD_DAY_COUNT / SHORT_INTERVAL_DAY_COUNT },
-    (_, index) => addDays(startDate, index * SHORT_INTERVAL_DAY_COUNT),
+  return Array.from({ length: SHORT_PERIOD_DAY_COUNT / SHORT_INTERVAL_DAY_COUNT }, (_, index) =>
+    addDays(startDate, index * SHORT_INTERVAL_DAY_COUNT),
   );
-  return {
-    startDates,
-    getStartDate: (date) =>
-      startDates[Math.floor(countDaysBetween(startDate, date) / SHORT_INTERVAL_DAY_COUNT)],
-  };
 }
 
 /** Covers the last twelve months, and any earlier month back to the first of `values`. */
-function createMonthIntervals(values: readonly DatedValue[], today: string): Intervals {
+function listMonthStartDates(values: readonly DatedValue[], today: string): string[] {
   const firstDate = values.reduce(
     (earliest, { date }) => (date < earliest ? date : earliest),
     getPeriodRange('twelveMonths', today).startDate,
   );
-  return {
-    startDates: listMonths(getMonth(firstDate), getMonth(today)).map(getFirstDate),
-    getStartDate: (date) => getFirstDate(getMonth(date)),
-  };
+  return listMonths(getMonth(firstDate), getMonth(today)).map(getFirstDate);
 }
 
 /** Sums `values` by interval, oldest first. Every date must be in the range of `period`. */
@@ -70,15 +56,22 @@ export function buildTimeline(
   period: Period,
   today: string,
 ): TimelineBar[] {
-  const { startDates, getStartDate } =
-    period === 'thirtyDays' ? createShortIntervals(today) : createMonthIntervals(values, today);
-  const valuesByStartDate = groupByKeys(values, ({ date }) => [getStartDate(date)]);
-  return startDates.map((startDate) => {
-    const intervalValues = valuesByStartDate.get(startDate) ?? [];
-    return {
-      startDate,
-      value: intervalValues.reduce((total, { value }) => total + value, 0),
-      itemIds: [...new Set(intervalValues.flatMap(({ itemIds }) => itemIds))],
-    };
-  });
+  const isShort = period === 'thirtyDays';
+  const startDates = isShort ? listShortStartDates(today) : listMonthStartDates(values, today);
+  const bars = startDates.map<TimelineBar>((startDate) => ({ startDate, value: 0, parts: [] }));
+  const barsByMonth = new Map(bars.map((bar) => [getMonth(bar.startDate), bar]));
+  for (const part of values) {
+    const bar = isShort
+      ? bars.findLast(({ startDate }) => startDate <= part.date)
+      : barsByMonth.get(getMonth(part.date));
+    if (bar) {
+      bar.value += part.value;
+      bar.parts.push(part);
+    }
+  }
+  return bars;
+}
+
+export function listBarItemIds(bar: TimelineBar): string[] {
+  return [...new Set(bar.parts.flatMap(({ itemIds }) => itemIds))];
 }
