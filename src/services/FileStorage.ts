@@ -3,16 +3,28 @@ export interface FileStorage {
   /** Returns the URI from which an image view loads `path`. */
   resolveUri: (path: string) => string;
   hasFile: (path: string) => boolean;
+  /** Returns the size in bytes, or 0 when the file is missing. */
+  getFileSize: (path: string) => number;
   readBytes: (path: string) => Promise<Uint8Array>;
+  readText: (path: string) => Promise<string>;
   /** Creates parent directories. Not atomic. */
   writeBytes: (path: string, bytes: Uint8Array) => Promise<void>;
+  /** Writes UTF-8. Creates parent directories. Not atomic. */
+  writeText: (path: string, text: string) => Promise<void>;
   /** Copies a temporary file, such as a picker result, to `path`. Creates parent directories. */
   importFile: (sourceUri: string, path: string) => Promise<void>;
+  /** Creates parent directories and replaces an existing target. Not atomic. */
   copyFile: (sourcePath: string, targetPath: string) => Promise<void>;
+  /** Atomic. Creates parent directories. Rejects when the target exists. */
+  moveFile: (sourcePath: string, targetPath: string) => Promise<void>;
   /** Does nothing when the file is missing. */
   deleteFile: (path: string) => Promise<void>;
+  /** Deletes `directory` and its contents. Does nothing when it is missing. */
+  deleteDirectory: (directory: string) => Promise<void>;
   /** Deletes a picker or image manipulator result. Does nothing when the file is missing. */
   deleteTemporaryFile: (uri: string) => Promise<void>;
+  /** Empties the cache directory. */
+  clearTemporaryFiles: () => Promise<void>;
   /** Returns the paths of the files in `directory`, or none when it is missing. */
   listFiles: (directory: string) => Promise<string[]>;
   getFreeBytes: () => number;
