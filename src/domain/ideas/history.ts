@@ -1,10 +1,10 @@
 import type { AppData } from '../appData';
-import { findById, groupByKeys, memoiseByIdentity } from '../collections';
+import { findById, memoiseByIdentity } from '../collections';
 import { toDayNumber } from '../dates';
+import { listLabels } from '../itemLabels';
 import { groupOutfitsByItem } from '../outfits';
 import type { ClothingItem, WearEntry } from '../records';
-import { getNameKey } from '../text';
-import { getWornEntries } from '../wearHistory';
+import { findByName } from '../text';
 
 export interface PairCount {
   outfitCount: number;
@@ -19,17 +19,46 @@ export interface History {
   getDaysSinceWorn: (itemId: string) => number | null;
 }
 
-const groupWearsByItem = memoiseByIdentity((wears: WearEntry[]) =>
-  groupByKeys(getWornEntries(wears), (entry) => entry.itemIds),
+interface ItemWears {
+  entries: WearEntry[];
+  lastDayNumber: number;
+}
+
+/** Indexed loops: under an interpreter, an iterator for each of thousands of entries is slow. */
+function indexWears(wears: WearEntry[], today: string): Map<string, ItemWears> {
+  const index = new Map<string, ItemWears>();
+  for (const entry of wears.filter(({ status, date }) => status === 'worn' && date < today)) {
+    const dayNumber = toDayNumber(entry.date);
+    for (let itemIndex = 0; itemIndex < entry.itemIds.length; itemIndex += 1) {
+      const itemWears = index.get(entry.itemIds[itemIndex]);
+      if (itemWears) {
+        itemWears.entries.push(entry);
+        itemWears.lastDayNumber = Math.max(itemWears.lastDayNumber, dayNumber);
+      } else {
+        index.set(entry.itemIds[itemIndex], { entries: [entry], lastDayNumber: dayNumber });
+      }
+    }
+  }
+  return index;
+}
+
+const getWearIndexesByDate = memoiseByIdentity<WearEntry[], Map<string, Map<string, ItemWears>>>(
+  () => new Map(),
 );
+
+function getWearIndex(wears: WearEntry[], today: string): Map<string, ItemWears> {
+  const indexesByDate = getWearIndexesByDate(wears);
+  const index = indexesByDate.get(today) ?? indexWears(wears, today);
+  indexesByDate.set(today, index);
+  return index;
+}
 
 /** Wears on `today` are ignored, so that wearing an idea does not change the ranking. */
 export function createHistory(data: AppData, today: string): History {
   const outfitsByItem = groupOutfitsByItem(data.outfits);
-  const wearsByItem = groupWearsByItem(data.wears);
+  const wearsByItem = getWearIndex(data.wears, today);
   const pairCountsByItem = new Map<string, Map<string, PairCount>>();
   const todayNumber = toDayNumber(today);
-  const isBeforeToday = (entry: WearEntry): boolean => entry.date < today;
 
   function countPairs(itemId: string): Map<string, PairCount> {
     const counts = new Map<string, PairCount>();
@@ -43,7 +72,7 @@ export function createHistory(data: AppData, today: string): History {
       }
     }
     addRecords(outfitsByItem.get(itemId) ?? [], 'outfitCount');
-    addRecords(wearsByItem.get(itemId)?.filter(isBeforeToday) ?? [], 'wearCount');
+    addRecords(wearsByItem.get(itemId)?.entries ?? [], 'wearCount');
     pairCountsByItem.set(itemId, counts);
     return counts;
   }
@@ -51,8 +80,8 @@ export function createHistory(data: AppData, today: string): History {
   return {
     getPairCounts: (itemId) => pairCountsByItem.get(itemId) ?? countPairs(itemId),
     getDaysSinceWorn: (itemId) => {
-      const lastWear = wearsByItem.get(itemId)?.findLast(isBeforeToday);
-      return lastWear ? todayNumber - toDayNumber(lastWear.date) : null;
+      const itemWears = wearsByItem.get(itemId);
+      return itemWears ? todayNumber - itemWears.lastDayNumber : null;
     },
   };
 }
@@ -67,8 +96,8 @@ export function createOccasionMatcher(
     return () => false;
   }
   const outfits = data.outfits.filter((outfit) => outfit.occasionId === occasionId);
-  const itemIds = new Set(outfits.flatMap((outfit) => outfit.itemIds));
-  const nameKey = getNameKey(occasion.name);
-  const isOccasionTag = (tag: string): boolean => getNameKey(tag) === nameKey;
-  return (item) => itemIds.has(item.id) || item.tags.some(isOccasionTag);
+  const tag = findByName(listLabels(data.items, 'tags'), occasion.name);
+  const itemIds = new Set(tag?.itemIds);
+  outfits.forEach((outfit) => outfit.itemIds.forEach((itemId) => itemIds.add(itemId)));
+  return (item) => itemIds.has(item.id);
 }

@@ -3,20 +3,28 @@ import type { AppData } from '../appData';
 import { groupByKeys } from '../collections';
 import type { GarmentRole } from '../garments';
 import { isAvailable } from '../items';
-import type { Weather } from '../records';
+import type { Season, Weather } from '../records';
 import type { Piece, Scorer } from './scoring';
 import { listCommonSeasons, suitsAnySeason, suitsSeason, WEATHER_SEASONS } from './weather';
 
 /** Pieces by role, in descending order of score. */
 export type Pool = ReadonlyMap<GarmentRole, Piece[]>;
 
+export type PieceIndex = ReadonlyMap<string, Piece>;
+
+/** An open role of an outfit for one season. */
+export interface Slot {
+  role: GarmentRole;
+  season: Season;
+}
+
 export interface Search {
   scorer: Scorer;
   pool: Pool;
   weather: Weather;
   requiresFootwear: boolean;
-  /** Returns the `candidates` to try with `pieces`, in order. */
-  orderCandidates: (candidates: Piece[], pieces: Piece[]) => Iterable<Piece>;
+  /** Returns every candidate for `slot`, in the order in which to try them with `pieces`. */
+  orderCandidates: (slot: Slot, pieces: Piece[]) => Iterable<Piece>;
   /** Returns how many candidates to keep for `role`, which is the open role at index `depth`. */
   getBranchCount: (role: GarmentRole, depth: number) => number;
   isExcluded?: (outfit: Piece[]) => boolean;
@@ -30,12 +38,27 @@ export function createPool(pieces: Piece[]): Pool {
   return pool;
 }
 
+export function indexPieces(pieces: Piece[]): PieceIndex {
+  const piecesById = new Map<string, Piece>();
+  pieces.forEach((piece) => piecesById.set(piece.item.id, piece));
+  return piecesById;
+}
+
 /** Returns a piece for each available item that suits `weather`. */
 export function listWearablePieces(data: AppData, scorer: Scorer, weather: Weather): Piece[] {
   const seasons = WEATHER_SEASONS[weather];
   return data.items
     .filter((item) => isAvailable(item) && suitsAnySeason(item, seasons))
     .map(scorer.createPiece);
+}
+
+/** Yields the pieces of `pool` that fit `slot`, best first. */
+export function* iterateCandidates(pool: Pool, { role, season }: Slot): Generator<Piece> {
+  for (const piece of pool.get(role) ?? []) {
+    if (suitsSeason(piece.item, season)) {
+      yield piece;
+    }
+  }
 }
 
 /** Returns the ways to complete `pieces` with a top and a bottom, or with a one-piece. */
@@ -59,19 +82,13 @@ function listOpenRoleSets(search: Search, pieces: Piece[]): GarmentRole[][] {
   return listOpenBaseRoles(pieces).map((baseRoles) => [...baseRoles, ...openLayerRoles]);
 }
 
-interface Slot {
-  role: GarmentRole;
-  candidates: Piece[];
-}
-
 function fillSlots(search: Search, pieces: Piece[], slots: Slot[], depth: number): Piece[][] {
   if (depth === slots.length) {
     return search.isExcluded?.(pieces) ? [] : [pieces];
   }
-  const { role, candidates } = slots[depth];
-  const branchCount = search.getBranchCount(role, depth);
+  const branchCount = search.getBranchCount(slots[depth].role, depth);
   const branches: Piece[][][] = [];
-  for (const candidate of search.orderCandidates(candidates, pieces)) {
+  for (const candidate of search.orderCandidates(slots[depth], pieces)) {
     const outfits = search.scorer.canCombine(candidate, pieces)
       ? fillSlots(search, [...pieces, candidate], slots, depth + 1)
       : [];
@@ -94,13 +111,10 @@ export function completeOutfits(search: Search, fixedPieces: Piece[]): Piece[][]
   const fixedItems = fixedPieces.map(({ item }) => item);
   return listCommonSeasons(fixedItems, WEATHER_SEASONS[weather]).flatMap((season) =>
     listOpenRoleSets(search, fixedPieces).flatMap((roles) => {
-      const slots = roles.map((role) => ({
-        role,
-        candidates: (pool.get(role) ?? []).filter((piece) => suitsSeason(piece.item, season)),
-      }));
-      const isFeasible = slots.every(({ candidates }) =>
-        candidates.some((piece) => scorer.canCombine(piece, fixedPieces)),
-      );
+      const slots = roles.map((role) => ({ role, season }));
+      const isCandidate = (piece: Piece): boolean =>
+        suitsSeason(piece.item, season) && scorer.canCombine(piece, fixedPieces);
+      const isFeasible = roles.every((role) => pool.get(role)?.some(isCandidate));
       return isFeasible ? fillSlots(search, fixedPieces, slots, 0) : [];
     }),
   );

@@ -58,7 +58,7 @@ export interface Scorer {
   /** Returns false when a pairing rule separates `piece` from one of `others`. */
   canCombine: (piece: Piece, others: readonly Piece[]) => boolean;
   getPairingValue: (first: Piece, second: Piece) => number;
-  scoreOutfit: (pieces: readonly Piece[]) => number;
+  scorePair: (first: Piece, second: Piece) => number;
 }
 
 /** Increases from about -3 on the day after a wear, through 0 after 11 days, to about 1. */
@@ -73,13 +73,10 @@ export function getColourValue(first: Piece, second: Piece): number {
   return HARMONY_VALUES[getHarmony(first.colour, second.colour)];
 }
 
-/** Returns an integer below 2^16 from the last characters of `id`, which are random in a UUID. */
+/** Returns an integer from the last three characters of `id`, which are random in a UUID. */
 function hashId(id: string): number {
-  let hash = 0;
-  for (let index = Math.max(0, id.length - 6); index < id.length; index += 1) {
-    hash = (hash * 251 + id.charCodeAt(index)) % 65_521;
-  }
-  return hash;
+  const suffix = id.slice(-3).padStart(3);
+  return suffix.charCodeAt(0) * 3721 + suffix.charCodeAt(1) * 61 + suffix.charCodeAt(2);
 }
 
 /**
@@ -124,26 +121,41 @@ export function createScorer(data: AppData, conditions: Conditions): Scorer {
     return total / (total + 1);
   }
 
-  function scoreOutfit(pieces: readonly Piece[]): number {
-    let pieceTotal = 0;
-    let pairTotal = 0;
-    for (let index = 0; index < pieces.length; index += 1) {
-      pieceTotal += pieces[index].score;
-      for (let earlierIndex = 0; earlierIndex < index; earlierIndex += 1) {
-        pairTotal +=
-          WEIGHTS.pairing * getPairingValue(pieces[earlierIndex], pieces[index]) +
-          WEIGHTS.colour * getColourValue(pieces[earlierIndex], pieces[index]);
-      }
-    }
-    const pairCount = (pieces.length * (pieces.length - 1)) / 2;
-    return pieceTotal / pieces.length + pairTotal / Math.max(pairCount, 1);
+  function scorePair(first: Piece, second: Piece): number {
+    return (
+      WEIGHTS.pairing * getPairingValue(first, second) +
+      WEIGHTS.colour * getColourValue(first, second)
+    );
   }
 
   function canCombine(piece: Piece, others: readonly Piece[]): boolean {
-    return !others.some((other) => isPairBlocked(data.pairingRules, piece.item.id, other.item.id));
+    return (
+      data.pairingRules.length === 0 ||
+      !others.some((other) => isPairBlocked(data.pairingRules, piece.item.id, other.item.id))
+    );
   }
 
-  return { history, createPiece, canCombine, getPairingValue, scoreOutfit };
+  return { history, createPiece, canCombine, getPairingValue, scorePair };
+}
+
+/** Returns what `piece` and its pairs with `others` add to an outfit of `pieceCount` pieces. */
+function scoreAddition(
+  scorer: Scorer,
+  others: readonly Piece[],
+  piece: Piece,
+  pieceCount: number,
+): number {
+  const pairCount = Math.max((pieceCount * (pieceCount - 1)) / 2, 1);
+  const pairTotal = others.reduce((total, other) => total + scorer.scorePair(other, piece), 0);
+  return piece.score / pieceCount + pairTotal / pairCount;
+}
+
+export function scoreOutfit(scorer: Scorer, pieces: readonly Piece[]): number {
+  return pieces.reduce(
+    (total, piece, index) =>
+      total + scoreAddition(scorer, pieces.slice(0, index), piece, pieces.length),
+    0,
+  );
 }
 
 /** Sorts `candidates` by the score of the outfit that each makes with `pieces`, best first. */
@@ -154,7 +166,7 @@ export function rankAdditions(
 ): Piece[] {
   return candidates
     .filter((piece) => scorer.canCombine(piece, pieces))
-    .map((piece) => ({ piece, score: scorer.scoreOutfit([...pieces, piece]) }))
+    .map((piece) => ({ piece, score: scoreAddition(scorer, pieces, piece, pieces.length + 1) }))
     .sort((first, second) => second.score - first.score)
     .map(({ piece }) => piece);
 }

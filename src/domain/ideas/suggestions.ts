@@ -6,6 +6,9 @@ import type { ClothingItem, Weather } from '../records';
 import {
   completeOutfits,
   createPool,
+  indexPieces,
+  iterateCandidates,
+  type PieceIndex,
   listWearablePieces,
   type Pool,
   type Search,
@@ -15,12 +18,13 @@ import {
   createScorer,
   getColourValue,
   rankAdditions,
+  scoreOutfit,
   type Conditions,
   type Piece,
   type Scorer,
 } from './scoring';
 import { describeMissingFootwear, describeShortage, type Shortage } from './shortages';
-import { listCommonSeasons, suitsAnySeason, WEATHER_SEASONS } from './weather';
+import { listCommonSeasons, suitsAnySeason, suitsSeason, WEATHER_SEASONS } from './weather';
 
 export interface IdeaRequest extends Conditions {
   weather: Weather;
@@ -53,10 +57,14 @@ const DISPLAY_ORDER: GarmentRole[] = [
 ];
 
 /** Returns the pieces of `itemIds`, without those that conflict with an earlier one. */
-function selectCompatible(search: Search, pieces: Piece[], itemIds: readonly string[]): Piece[] {
+function selectCompatible(
+  search: Search,
+  piecesById: PieceIndex,
+  itemIds: readonly string[],
+): Piece[] {
   const selected: Piece[] = [];
   for (const itemId of new Set(itemIds)) {
-    const piece = pieces.find(({ item }) => item.id === itemId);
+    const piece = piecesById.get(itemId);
     if (piece && search.scorer.canCombine(piece, selected)) {
       const items = [...selected, piece].map(({ item }) => item);
       if (listCommonSeasons(items, WEATHER_SEASONS[search.weather]).length > 0) {
@@ -68,19 +76,31 @@ function selectCompatible(search: Search, pieces: Piece[], itemIds: readonly str
 }
 
 /**
- * Yields a ranked shortlist: the best candidates, and the best of those that have appeared with
- * the first of `pieces`. The remaining candidates follow, for when pairing rules reject it.
+ * The result yields a ranked shortlist: the best candidates, and the best of those that have
+ * appeared with the first of `pieces`. The rest follow, for when pairing rules reject the shortlist.
  */
-function* orderCandidates(scorer: Scorer, candidates: Piece[], pieces: Piece[]): Generator<Piece> {
-  const shortlist = candidates.slice(0, SHORTLIST_LENGTH);
-  if (pieces.length > 0) {
-    const pairCounts = scorer.history.getPairCounts(pieces[0].item.id);
-    const partners = candidates.filter(({ item }) => pairCounts.has(item.id));
-    shortlist.push(...partners.slice(0, SHORTLIST_LENGTH));
-  }
-  const shortlisted = new Set(shortlist);
-  yield* rankAdditions(scorer, pieces, [...shortlisted]);
-  yield* candidates.filter((piece) => !shortlisted.has(piece));
+function createCandidateOrder(
+  scorer: Scorer,
+  pool: Pool,
+  piecesById: PieceIndex,
+): Search['orderCandidates'] {
+  return function* orderCandidates(slot, pieces) {
+    const shortlist = new Set<Piece>();
+    for (const piece of iterateCandidates(pool, slot)) {
+      if (shortlist.add(piece).size === SHORTLIST_LENGTH) {
+        break;
+      }
+    }
+    const partnerIds = pieces[0] ? [...scorer.history.getPairCounts(pieces[0].item.id).keys()] : [];
+    partnerIds
+      .flatMap((itemId) => piecesById.get(itemId) ?? [])
+      .filter(({ role, item }) => role === slot.role && suitsSeason(item, slot.season))
+      .sort((first, second) => second.score - first.score)
+      .slice(0, SHORTLIST_LENGTH)
+      .forEach((piece) => shortlist.add(piece));
+    yield* rankAdditions(scorer, pieces, [...shortlist]);
+    yield* [...iterateCandidates(pool, slot)].filter((piece) => !shortlist.has(piece));
+  };
 }
 
 /** Tries each of `fixedPieceSets` in order with shoes, and only then without. */
@@ -88,7 +108,7 @@ function findBestOutfit(search: Search, fixedPieceSets: Piece[][]): Piece[] | un
   for (const requiresFootwear of [true, false]) {
     for (const fixedPieces of fixedPieceSets) {
       const [best] = completeOutfits({ ...search, requiresFootwear }, fixedPieces)
-        .map((outfit) => ({ outfit, score: search.scorer.scoreOutfit(outfit) }))
+        .map((outfit) => ({ outfit, score: scoreOutfit(search.scorer, outfit) }))
         .sort((first, second) => second.score - first.score);
       if (best) {
         return best.outfit;
@@ -105,12 +125,14 @@ function addOptionalOuterwear(scorer: Scorer, pool: Pool, outfit: Piece[]): Piec
   }
   const items = outfit.map(({ item }) => item);
   const seasons = listCommonSeasons(items, WEATHER_SEASONS.mild);
-  const candidates = (pool.get('outerwear') ?? []).filter(
-    (piece) =>
-      piece.score > 0 &&
-      suitsAnySeason(piece.item, seasons) &&
-      outfit.every((other) => getColourValue(piece, other) >= 0),
-  );
+  const candidates = (pool.get('outerwear') ?? [])
+    .slice(0, 2 * SHORTLIST_LENGTH)
+    .filter(
+      (piece) =>
+        piece.score > 0 &&
+        suitsAnySeason(piece.item, seasons) &&
+        outfit.every((other) => getColourValue(piece, other) >= 0),
+    );
   return [...outfit, ...rankAdditions(scorer, outfit, candidates).slice(0, 1)];
 }
 
@@ -119,16 +141,17 @@ function findSuggestion(data: AppData, request: IdeaRequest): Suggestion {
   const scorer = createScorer(data, request);
   const pieces = listWearablePieces(data, scorer, weather);
   const pool = createPool(pieces);
+  const piecesById = indexPieces(pieces);
   const search: Search = {
     scorer,
     pool,
     weather,
     requiresFootwear: true,
-    orderCandidates: (candidates, chosen) => orderCandidates(scorer, candidates, chosen),
+    orderCandidates: createCandidateOrder(scorer, pool, piecesById),
     getBranchCount: (_role, depth) => BRANCH_COUNTS[depth],
   };
-  const lockedPieces = selectCompatible(search, pieces, lockedIds);
-  const keptPieces = selectCompatible(search, pieces, [...lockedIds, ...keptIds]);
+  const lockedPieces = selectCompatible(search, piecesById, lockedIds);
+  const keptPieces = selectCompatible(search, piecesById, [...lockedIds, ...keptIds]);
   let outfit = findBestOutfit(search, [keptPieces, lockedPieces]);
   if (!outfit) {
     return { shortage: describeShortage(data, pool, lockedPieces, weather) };

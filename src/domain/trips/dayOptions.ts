@@ -5,11 +5,13 @@ import type { GarmentRole } from '../garments';
 import {
   completeOutfits,
   createPool,
+  indexPieces,
+  iterateCandidates,
   listWearablePieces,
   type Pool,
   type Search,
 } from '../ideas/outfitSearch';
-import { createScorer, type Piece } from '../ideas/scoring';
+import { createScorer, scoreOutfit, type Piece } from '../ideas/scoring';
 import { isNameUnsuitable } from '../ideas/weather';
 import type { Trip } from '../records';
 
@@ -64,7 +66,7 @@ function listSavedOutfits(
   pieces: Piece[],
   occasionId: string | null,
 ): { id: string; pieces: Piece[] }[] {
-  const piecesById = new Map(pieces.map((piece) => [piece.item.id, piece]));
+  const piecesById = indexPieces(pieces);
   return data.outfits
     .filter((outfit) => occasionId === null || outfit.occasionId === occasionId)
     .filter(({ itemIds }) => itemIds.length > 1 && itemIds.every((id) => piecesById.has(id)))
@@ -95,7 +97,7 @@ export function listDayOptions(data: AppData, request: DayOptionRequest): DayOpt
     pool,
     weather: trip.weather,
     requiresFootwear: true,
-    orderCandidates: (candidates) => candidates,
+    orderCandidates: (slot) => iterateCandidates(pool, slot),
     getBranchCount: (role) => BRANCH_COUNTS[role] ?? LAYER_BRANCH_COUNT,
   };
   search.requiresFootwear = completeOutfits({ ...search, getBranchCount: () => 1 }, []).length > 0;
@@ -115,7 +117,7 @@ export function listDayOptions(data: AppData, request: DayOptionRequest): DayOpt
       pieces: outfit,
       outfitId,
       mismatchCount: Number(!outfit.every(suitsOccasion)) + Number(hasUnsuitableName),
-      score: scorer.scoreOutfit(outfit) + (outfitId ? SAVED_OUTFIT_BONUS : 0),
+      score: scoreOutfit(scorer, outfit) + (outfitId ? SAVED_OUTFIT_BONUS : 0),
     };
   });
 }

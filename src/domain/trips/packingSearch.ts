@@ -13,6 +13,8 @@ export interface OpenDay {
 }
 
 const BEAM_WIDTH = 24;
+/** A plan that costs this much more than the best one is discarded. */
+const COST_MARGIN = 2;
 
 /** Costs are in units of one packed item. */
 const EMPTY_DAY_COST = 100_000;
@@ -28,6 +30,8 @@ interface Plan {
   choices: (DayOption | null)[];
   /** By the id of each packed item. */
   wearCounts: ReadonlyMap<string, number>;
+  /** Equal for plans that pack the same items. */
+  itemSetKey: string;
   cost: number;
   /** Breaks ties between equal costs. */
   score: number;
@@ -65,23 +69,33 @@ function listSteps(plan: Plan, day: OpenDay, style: PackingStyle): Step[] {
   return steps;
 }
 
-function applyStep({ plan, option, cost, score }: Step): Plan {
+function getItemSetKey({ plan, option }: Step): string {
+  const newPieces = option?.pieces.filter(({ item }) => !plan.wearCounts.has(item.id)) ?? [];
+  return newPieces.length === 0
+    ? plan.itemSetKey
+    : [...plan.wearCounts.keys(), ...newPieces.map(({ item }) => item.id)].sort().join();
+}
+
+function applyStep({ plan, option, cost, score }: Step, itemSetKey: string): Plan {
   const wearCounts = new Map(plan.wearCounts);
   for (const { item } of option?.pieces ?? []) {
     wearCounts.set(item.id, (wearCounts.get(item.id) ?? 0) + 1);
   }
-  return { choices: [...plan.choices, option], wearCounts, cost, score };
+  return { choices: [...plan.choices, option], wearCounts, itemSetKey, cost, score };
 }
 
 /** Returns the best plans that differ in their packed items or in their last top. */
 function selectPlans(steps: Step[]): Plan[] {
-  steps.sort((first, second) => first.cost - second.cost || second.score - first.score);
+  const lowestCost = steps.reduce((lowest, { cost }) => Math.min(lowest, cost), Infinity);
+  const sortedSteps = steps
+    .filter(({ cost }) => cost <= lowestCost + COST_MARGIN)
+    .sort((first, second) => first.cost - second.cost || second.score - first.score);
   const plansByKey = new Map<string, Plan>();
-  for (const step of steps) {
-    const plan = applyStep(step);
-    const key = [...listTopIds(step.option), ...[...plan.wearCounts.keys()].sort()].join();
+  for (const step of sortedSteps) {
+    const itemSetKey = getItemSetKey(step);
+    const key = `${listTopIds(step.option).join()}:${itemSetKey}`;
     if (!plansByKey.has(key)) {
-      plansByKey.set(key, plan);
+      plansByKey.set(key, applyStep(step, itemSetKey));
     }
     if (plansByKey.size === BEAM_WIDTH) {
       break;
@@ -99,7 +113,7 @@ export function chooseDayOptions(
   wearCounts: ReadonlyMap<string, number>,
   style: PackingStyle,
 ): (DayOption | null)[] {
-  let plans: Plan[] = [{ choices: [], wearCounts, cost: 0, score: 0 }];
+  let plans: Plan[] = [{ choices: [], wearCounts, itemSetKey: '', cost: 0, score: 0 }];
   for (const day of days) {
     const options = day.options.filter(
       (option) => !listTopIds(option).some((id) => day.adjacentItemIds.includes(id)),
