@@ -1,1 +1,9 @@
-require('react-native-reanimated').setUpTests();
+import '@shopify/flash-list/jestSetup';
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);

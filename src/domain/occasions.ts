@@ -1,10 +1,11 @@
 import type { AppData, ChangeContext } from './appData';
 import { memoiseByIdentity, removeWhere, updateWhere } from './collections';
 import type { Occasion } from './records';
-import { compareNames, findByName } from './text';
+import { sortByName } from './sorting';
+import { findByName } from './text';
 
 export const sortOccasions = memoiseByIdentity((occasions: Occasion[]): Occasion[] =>
-  [...occasions].sort((first, second) => compareNames(first.name, second.name)),
+  sortByName(occasions),
 );
 
 /** Creates the occasion unless `name` is blank or matches an existing one, ignoring case. */

@@ -10,7 +10,8 @@ import {
 } from './collections';
 import { MAX_LENGTH, MAX_OUTFIT_ITEMS, MIN_OUTFIT_ITEMS } from './limits';
 import { ensureOccasion } from './occasions';
-import type { CanvasBackground, ClothingItem, Outfit } from './records';
+import type { CanvasBackground, ClothingItem, Outfit, OutfitSort } from './records';
+import { sortByName, sortLatestFirst } from './sorting';
 import { createCopyName, findByName, trimToNull } from './text';
 
 export interface OutfitInput {
@@ -27,6 +28,15 @@ const DEFAULT_BACKGROUNDS: CanvasBackground[] = ['sand', 'sky', 'mint', 'rose', 
 export const groupOutfitsByItem = memoiseByIdentity((outfits: Outfit[]) =>
   groupByKeys(outfits, (outfit) => outfit.itemIds),
 );
+
+const OUTFIT_SORTERS: Record<OutfitSort, (outfits: Outfit[]) => Outfit[]> = {
+  updated: memoiseByIdentity((outfits) => sortLatestFirst(outfits, (outfit) => outfit.updatedAt)),
+  name: memoiseByIdentity((outfits) => sortByName(outfits)),
+};
+
+export function sortOutfits(outfits: Outfit[], sort: OutfitSort): Outfit[] {
+  return OUTFIT_SORTERS[sort](outfits);
+}
 
 export function isIncomplete(outfit: Outfit, items: ClothingItem[]): boolean {
   return resolveIds(items, outfit.itemIds).length < MIN_OUTFIT_ITEMS;

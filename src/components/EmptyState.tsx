@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { FLOATING_BUTTON_CLEARANCE, getColour, RADIUS } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { ScrollBody } from './ScrollBody';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  message?: string;
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+const CONTENT_STYLE = {
+  alignItems: 'center',
+  justifyContent: 'center',
+  gap: 8,
+  maxWidth: 360,
+  paddingTop: 16,
+  paddingBottom: FLOATING_BUTTON_CLEARANCE,
+} as const;
+
+/** Fills the body of a screen, and scrolls when the text is large. */
+export function EmptyState({ icon, title, message, children }: Props): ReactElement {
+  return (
+    <ScrollBody contentContainerStyle={CONTENT_STYLE}>
+      <Circle>
+        <Icon name={icon} size={40} colour="primary" />
+      </Circle>
+      <Text variant="heading" role="heading" isCentred>
+        {title}
+      </Text>
+      {message ? (
+        <Text colour="textMuted" isCentred>
+          {message}
+        </Text>
+      ) : null}
+      <Actions>{children}</Actions>
+    </ScrollBody>
+  );
+}
+
+const Circle = styled.View`
+  width: 96px;
+  height: 96px;
+  align-items: center;
+  justify-content: center;
+  margin-bottom: 8px;
+  border-radius: ${RADIUS.full}px;
+  background-color: ${getColour('surfaceMuted')};
+`;
+
+const Actions = styled.View`
+  gap: 8px;
+  min-width: 220px;
+  max-width: 100%;
+  margin-top: 12px;
+`;

@@ -1,0 +1,49 @@
+import { Image } from 'expo-image';
+import { use, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { findById } from '../../domain/collections';
+import { getColourValue } from '../../domain/colours';
+import { getDisplayedPhoto } from '../../domain/itemPhoto';
+import type { ClothingItem, ItemPhoto } from '../../domain/records';
+import { GarmentIllustration } from '../garments/GarmentIllustration';
+import { ItemImageContext } from './ItemImageContext';
+
+/** A saved item or the draft of one. */
+export type ItemAppearance = ItemPhoto & Pick<ClothingItem, 'categoryId' | 'colour'>;
+
+interface Props {
+  item: ItemAppearance;
+  /** Loads the photo instead of its thumbnail. */
+  isFullSize?: boolean;
+}
+
+const FILL_STYLE = { width: '100%', height: '100%' } as const;
+
+/** Fits the whole photo into its parent; without a readable photo, the category's icon. */
+export function ItemImage({ item, isFullSize = false }: Props): ReactElement {
+  const { resolveUri, categories } = use(ItemImageContext);
+  const [failedPath, setFailedPath] = useState<string | null>(null);
+  const photo = getDisplayedPhoto(item);
+  const path = isFullSize ? photo?.uri : photo?.thumbnailUri;
+
+  if (path === undefined || path === failedPath) {
+    const icon = findById(categories, item.categoryId)?.icon ?? 'hanger';
+    return (
+      <View style={FILL_STYLE} testID={`icon-${icon}`}>
+        <GarmentIllustration icon={icon} colour={getColourValue(item.colour)} />
+      </View>
+    );
+  }
+  return (
+    <Image
+      testID="item-photo"
+      alt=""
+      source={{ uri: resolveUri(path) }}
+      recyclingKey={path}
+      contentFit="contain"
+      cachePolicy="memory"
+      style={FILL_STYLE}
+      onError={() => setFailedPath(path)}
+    />
+  );
+}

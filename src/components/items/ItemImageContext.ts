@@ -1,0 +1,14 @@
+import { createContext } from 'react';
+import type { Category } from '../../domain/records';
+
+interface ItemImageSources {
+  /** Resolves a stored photo path to a URI. */
+  resolveUri: (path: string) => string;
+  /** The source of each item's icon. */
+  categories: Category[];
+}
+
+export const ItemImageContext = createContext<ItemImageSources>({
+  resolveUri: (path) => path,
+  categories: [],
+});

@@ -1,0 +1,157 @@
+import { memo, type ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { getUnavailableLabel } from '../../domain/items';
+import type { ClothingItem, Layout } from '../../domain/records';
+import { getColour, RADIUS } from '../../theme/tokens';
+import { ColourDot } from '../ColourDot';
+import { Icon } from '../Icon';
+import { Fill, Row } from '../layout';
+import { Text } from '../Text';
+import { CardCaption, GridCaption, TILE_FRAMES } from '../tileFrames';
+import { ItemStatusIcons, StatusCircle, StatusCorner } from './ItemStatusIcons';
+import { ItemThumbnail } from './ItemThumbnail';
+
+interface Props {
+  item: ClothingItem;
+  layout?: Layout;
+  /** Shown instead of the colour's name. */
+  caption?: string;
+  /** When set, the tile is a checkbox. */
+  isSelected?: boolean;
+  /** Pass stable callbacks: the tile is memoised. */
+  onPress: (itemId: string) => void;
+  onLongPress?: (itemId: string) => void;
+}
+
+const SELECT_ACTIONS = [{ name: 'longpress', label: 'Select' }];
+
+export const ItemTile = memo(function ItemTile({
+  item,
+  layout = 'grid',
+  caption,
+  isSelected,
+  onPress,
+  onLongPress,
+}: Props): ReactElement {
+  const Frame = TILE_FRAMES[layout];
+  const details = [
+    caption ?? item.colour,
+    item.isFavourite && 'Favourite',
+    getUnavailableLabel(item),
+  ];
+  return (
+    <Frame
+      testID="item-tile"
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-label={item.name}
+      aria-checked={isSelected}
+      accessibilityHint={details.filter(Boolean).join(', ')}
+      accessibilityActions={onLongPress && SELECT_ACTIONS}
+      onAccessibilityAction={() => onLongPress?.(item.id)}
+      onPress={() => onPress(item.id)}
+      onLongPress={onLongPress && (() => onLongPress(item.id))}
+    >
+      {layout === 'rows' ? (
+        <RowContent item={item} caption={caption} isSelected={isSelected} />
+      ) : (
+        <PictureContent item={item} caption={caption} isSelected={isSelected} layout={layout} />
+      )}
+    </Frame>
+  );
+});
+
+type ContentProps = Pick<Props, 'item' | 'caption' | 'isSelected' | 'layout'>;
+
+function RowContent({ item, caption, isSelected }: ContentProps): ReactElement {
+  return (
+    <>
+      <ItemThumbnail item={item} size={44} />
+      <Fill>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {item.name}
+        </Text>
+      </Fill>
+      <ItemStatusIcons item={item} />
+      <TrailingCaption>
+        <Caption item={item} caption={caption} />
+      </TrailingCaption>
+      {isSelected && <CheckMark />}
+    </>
+  );
+}
+
+function PictureContent({ item, caption, isSelected, layout }: ContentProps): ReactElement {
+  const hasStatus = item.isFavourite || getUnavailableLabel(item) !== null;
+  return (
+    <>
+      <ItemThumbnail item={item} isFullSize={layout === 'cards'}>
+        {isSelected && (
+          <SelectionOutline>
+            <CheckMark />
+          </SelectionOutline>
+        )}
+        {hasStatus && (
+          <StatusCorner>
+            <ItemStatusIcons item={item} />
+          </StatusCorner>
+        )}
+      </ItemThumbnail>
+      {layout === 'cards' ? (
+        <CardCaption>
+          <Fill>
+            <Text variant="section" numberOfLines={2}>
+              {item.name}
+            </Text>
+          </Fill>
+          <TrailingCaption>
+            <Caption item={item} caption={caption} />
+          </TrailingCaption>
+        </CardCaption>
+      ) : (
+        <GridCaption>
+          <Text variant="label" numberOfLines={1}>
+            {item.name}
+          </Text>
+          <Caption item={item} caption={caption} />
+        </GridCaption>
+      )}
+    </>
+  );
+}
+
+function Caption({ item, caption }: ContentProps): ReactElement {
+  return (
+    <Row $gap={5}>
+      <ColourDot colour={item.colour} />
+      <Text variant="caption" colour="textMuted" numberOfLines={1}>
+        {caption ?? item.colour}
+      </Text>
+    </Row>
+  );
+}
+
+function CheckMark(): ReactElement {
+  return (
+    <CheckCircle>
+      <Icon name="checkmark" size={15} colour="onPrimary" />
+    </CheckCircle>
+  );
+}
+
+const TrailingCaption = styled.View`
+  max-width: 40%;
+`;
+
+const CheckCircle = styled(StatusCircle)`
+  background-color: ${getColour('primary')};
+`;
+
+const SelectionOutline = styled.View`
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  align-items: flex-end;
+  padding: 4px;
+  border: 2px solid ${getColour('primary')};
+  border-radius: ${RADIUS.tile}px;
+`;

@@ -1,0 +1,15 @@
+import { getItemIcon, getItemRole } from '../../domain/categories';
+import type { Piece } from '../../domain/flatLay/geometry';
+import { getDisplayedPhoto } from '../../domain/itemPhoto';
+import type { Category, ClothingItem } from '../../domain/records';
+import { getIllustrationAspectRatio } from '../garments/garmentShapes';
+
+export function createPiece(categories: Category[], item: ClothingItem): Piece {
+  const photo = getDisplayedPhoto(item);
+  return {
+    itemId: item.id,
+    role: getItemRole(categories, item),
+    aspectRatio: photo?.aspectRatio ?? getIllustrationAspectRatio(getItemIcon(categories, item)),
+    isSilhouette: photo === null || Boolean(item.cutout?.isSelected),
+  };
+}

@@ -1,0 +1,48 @@
+/**
+ * Stable sorts that order the distinct keys only. The engine sorts numbers and strings without a
+ * comparator, which is many times faster in an interpreter.
+ */
+import { compareNames } from './text';
+
+function sortByKey<Row, Key>(
+  records: readonly Row[],
+  getKey: (record: Row) => Key,
+  sortKeys: (keys: Key[]) => Iterable<Key>,
+): Row[] {
+  const groups = new Map<Key, Row[]>();
+  for (const record of records) {
+    const key = getKey(record);
+    const group = groups.get(key);
+    if (group) {
+      group.push(record);
+    } else {
+      groups.set(key, [record]);
+    }
+  }
+  const sorted: Row[] = [];
+  for (const key of sortKeys([...groups.keys()])) {
+    sorted.push(...(groups.get(key) ?? []));
+  }
+  return sorted;
+}
+
+export function sortByNumber<Row>(records: readonly Row[], getKey: (record: Row) => number): Row[] {
+  return sortByKey(records, getKey, (keys) => Float64Array.from(keys).sort());
+}
+
+/** `getKey` returns an ISO 8601 date or timestamp. */
+export function sortLatestFirst<Row>(
+  records: readonly Row[],
+  getKey: (record: Row) => string,
+): Row[] {
+  return sortByKey(records, getKey, (keys) => keys.sort().reverse());
+}
+
+/** Code-unit order is close to collation order, so sorting by it first saves collator calls. */
+export function sortByName<Row extends { name: string }>(records: readonly Row[]): Row[] {
+  return sortByKey(
+    records,
+    (record) => record.name,
+    (keys) => keys.sort().sort(compareNames),
+  );
+}

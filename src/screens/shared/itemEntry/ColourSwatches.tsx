@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { ColourDot } from '../../../components/ColourDot';
+import { Row } from '../../../components/layout';
+import { Touchable } from '../../../components/Touchable';
+import { matchColourName } from '../../../domain/colours';
+import { orderSwatches, resolveColour, type UnsavedItem } from '../../../domain/itemSuggestions';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../../theme/tokens';
+
+interface Props {
+  item: UnsavedItem;
+  onChange: (colour: string) => void;
+}
+
+export function ColourSwatches({ item, onChange }: Props): ReactElement {
+  const selectedName = matchColourName(resolveColour(item));
+  return (
+    <Row role="radiogroup" aria-label="Swatches" $gap={2} $wraps>
+      {orderSwatches(item.detectedColours).map((name) => (
+        <Swatch
+          key={name}
+          role="radio"
+          aria-label={name}
+          aria-checked={name === selectedName}
+          onPress={() => onChange(name)}
+          $isSelected={name === selectedName}
+        >
+          <ColourDot colour={name} size={34} />
+        </Swatch>
+      ))}
+    </Row>
+  );
+}
+
+const Swatch = styled(Touchable)<{ $isSelected: boolean }>`
+  width: ${MIN_TOUCH_SIZE}px;
+  height: ${MIN_TOUCH_SIZE}px;
+  align-items: center;
+  justify-content: center;
+  border-width: 2px;
+  border-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colours.primary : 'transparent')};
+  border-radius: ${RADIUS.full}px;
+`;
