@@ -6,6 +6,10 @@ import {
 } from '../../src/services/PhotoServices';
 
 function openFileInput(selectionLimit: number): Promise<PickResult> {
+  // A browser opens the chooser only shortly after a gesture, and otherwise sends no event.
+  if (!navigator.userActivation.isActive) {
+    return Promise.resolve({ status: 'cancelled' });
+  }
   const input = document.createElement('input');
   input.type = 'file';
   input.accept = 'image/*';

@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import type { AppData, ChangeContext } from './appData';
-import { findById } from './collections';
 import { NO_PHOTO } from './itemPhoto';
-import { saveItem } from './items';
+import { saveItem, type ItemInput } from './items';
 import { resolveColour, suggestName, unsavedItemSchema } from './itemSuggestions';
+import { MAX_LENGTH } from './limits';
 import type { Category } from './records';
 import { trimToNull } from './text';
+import { validateLength } from './validation';
 
 export const MAX_BATCH_SIZE = 50;
 
@@ -32,10 +33,26 @@ export function createBatchEntry(
   };
 }
 
-/** Returns the typed name, or the suggested name when none is typed. */
-export function resolveEntryName(entry: BatchEntry, categories: Category[]): string {
-  const categoryName = findById(categories, entry.categoryId)?.name ?? '';
-  return trimToNull(entry.name ?? '') ?? suggestName(entry, categoryName);
+export function isWaiting(entry: BatchEntry): boolean {
+  return entry.status === 'waiting';
+}
+
+export function validateBatchEntry(entry: BatchEntry): Record<'name' | 'colour', string | null> {
+  return {
+    name: validateLength(entry.name ?? '', MAX_LENGTH.name),
+    colour: validateLength(entry.colour ?? '', MAX_LENGTH.colour),
+  };
+}
+
+/** Returns the item that `entry` becomes. A blank name falls back to the suggested one. */
+export function toItemInput(entry: BatchEntry, categories: Category[]): ItemInput {
+  return {
+    id: entry.id,
+    name: trimToNull(entry.name ?? '') ?? suggestName(entry, categories),
+    categoryId: entry.categoryId,
+    colour: trimToNull(resolveColour(entry)),
+    ...entry.photo,
+  };
 }
 
 export function saveBatchEntries(
@@ -43,15 +60,8 @@ export function saveBatchEntries(
   entries: BatchEntry[],
   context: ChangeContext,
 ): AppData {
-  const saveEntry = (current: AppData, entry: BatchEntry): AppData => {
-    const input = {
-      id: entry.id,
-      name: resolveEntryName(entry, data.categories),
-      categoryId: entry.categoryId,
-      colour: trimToNull(resolveColour(entry)),
-      ...entry.photo,
-    };
-    return saveItem(current, input, context);
-  };
-  return entries.reduce(saveEntry, data);
+  return entries.reduce(
+    (current, entry) => saveItem(current, toItemInput(entry, data.categories), context),
+    data,
+  );
 }

@@ -1,22 +1,17 @@
 import * as v from 'valibot';
 import type { AppData, ChangeContext } from './appData';
-import { saveCategory } from './categories';
-import { findById } from './collections';
-import { guessIcon } from './garments';
 import { addTag, resolveLabel, type LabelField } from './itemLabels';
 import { saveItem } from './items';
 import { resolveColour, suggestName, unsavedItemSchema } from './itemSuggestions';
 import { MAX_LENGTH } from './limits';
 import { formatPriceInput, parsePrice } from './prices';
 import { itemPhotoSchema, SEASONS, type Category, type ClothingItem } from './records';
-import { findByName, trimToNull } from './text';
-import { validateLabel, validateLength, validateName } from './validation';
+import { trimToNull } from './text';
+import { validateLength, validateName } from './validation';
 
 /** The Item Editor's fields, as typed. */
 export const itemFormSchema = v.object({
   ...unsavedItemSchema.entries,
-  /** Text in the "New category…" field that has not been added yet. */
-  newCategoryName: v.string(),
   notes: v.string(),
   brand: v.string(),
   size: v.string(),
@@ -30,7 +25,12 @@ export const itemFormSchema = v.object({
 });
 
 export type ItemForm = v.InferOutput<typeof itemFormSchema>;
-export type ItemFormErrors = Partial<Record<keyof ItemForm, string | null>>;
+
+export const BASIC_TEXT_FIELDS = ['name', 'colour', 'notes'] as const;
+export const DETAIL_TEXT_FIELDS = ['brand', 'size', 'price', 'newTag', 'location'] as const;
+
+export type ItemTextField = (typeof BASIC_TEXT_FIELDS | typeof DETAIL_TEXT_FIELDS)[number];
+export type ItemFormErrors = Partial<Record<ItemTextField, string | null>>;
 
 /** Returns the form of `item`, or an empty form when only an id and a category are given. */
 export function createItemForm(
@@ -43,7 +43,6 @@ export function createItemForm(
     colour: item.colour ?? null,
     photo: v.parse(itemPhotoSchema, item),
     detectedColours: [],
-    newCategoryName: '',
     notes: item.notes ?? '',
     brand: item.brand ?? '',
     size: item.size ?? '',
@@ -57,9 +56,7 @@ export function createItemForm(
 }
 
 export function resolveFormName(form: ItemForm, categories: Category[]): string {
-  const categoryName =
-    trimToNull(form.newCategoryName) ?? findById(categories, form.categoryId)?.name ?? '';
-  return form.name ?? suggestName(form, categoryName);
+  return form.name ?? suggestName(form, categories);
 }
 
 export function hasFormChanged(form: ItemForm, initialForm: ItemForm): boolean {
@@ -80,19 +77,10 @@ export function hasMoreDetails(form: ItemForm): boolean {
   return [brand, size, price, purchaseDate, ...seasons, ...tags, newTag, location].some(Boolean);
 }
 
-export function validateNewCategory(name: string, categories: Category[]): string | null {
-  return validateLabel(
-    name,
-    categories.map((category) => category.name),
-  );
-}
-
 export function validateItemForm(form: ItemForm, categories: Category[]): ItemFormErrors {
   const priceResult = parsePrice(form.price);
-  const newCategoryName = trimToNull(form.newCategoryName);
   return {
     name: validateName(resolveFormName(form, categories)),
-    newCategoryName: newCategoryName && validateNewCategory(newCategoryName, categories),
     colour: validateLength(resolveColour(form), MAX_LENGTH.colour),
     notes: validateLength(form.notes, MAX_LENGTH.itemNotes),
     brand: validateLength(form.brand, MAX_LENGTH.brand),
@@ -103,32 +91,19 @@ export function validateItemForm(form: ItemForm, categories: Category[]): ItemFo
   };
 }
 
-/** Adds a category with the icon that its name suggests. */
-export function addNamedCategory(
-  data: AppData,
-  { id, name }: Pick<Category, 'id' | 'name'>,
-  context: ChangeContext,
-): AppData {
-  return saveCategory(data, { id, name, icon: guessIcon(name) }, context);
-}
-
-/** Saves a valid `form`, with the category and the tag that were typed but not added. */
+/** Saves a valid `form`, with the tag that was typed but not added. */
 export function saveItemForm(data: AppData, form: ItemForm, context: ChangeContext): AppData {
   const priceResult = parsePrice(form.price);
   if (!priceResult.ok) {
     throw new Error(`form.price is not valid: "${form.price}"`);
   }
-  const newCategoryName = trimToNull(form.newCategoryName);
-  const updatedData = newCategoryName
-    ? addNamedCategory(data, { id: context.generateId(), name: newCategoryName }, context)
-    : data;
   const readLabel = (field: LabelField, text: string): string | null =>
     trimToNull(resolveLabel(data.items, field, text));
   const newTag = readLabel('tags', form.newTag);
   const input = {
     id: form.id,
     name: resolveFormName(form, data.categories).trim(),
-    categoryId: findByName(updatedData.categories, form.newCategoryName)?.id ?? form.categoryId,
+    categoryId: form.categoryId,
     colour: trimToNull(resolveColour(form)),
     notes: trimToNull(form.notes),
     ...form.photo,
@@ -136,9 +111,9 @@ export function saveItemForm(data: AppData, form: ItemForm, context: ChangeConte
     size: readLabel('size', form.size),
     price: priceResult.price,
     purchaseDate: form.purchaseDate,
-    seasons: SEASONS.filter((season) => form.seasons.includes(season)),
+    seasons: form.seasons,
     tags: newTag ? addTag(form.tags, newTag) : form.tags,
     location: readLabel('location', form.location),
   };
-  return saveItem(updatedData, input, context);
+  return saveItem(data, input, context);
 }

@@ -1,8 +1,9 @@
 /** The name and colour that a photo suggests, and how typed text overrides them. */
 import * as v from 'valibot';
+import { findById } from './collections';
 import { COLOUR_NAMES, type ColourName } from './colours';
 import { MAX_LENGTH } from './limits';
-import { itemPhotoSchema, type ItemPhoto } from './records';
+import { itemPhotoSchema, type Category, type ItemPhoto } from './records';
 
 export const unsavedItemSchema = v.object({
   id: v.string(),
@@ -41,10 +42,11 @@ export function resolveColour(item: UnsavedItem): string {
 }
 
 /** Returns a name such as "Navy top", or blank text until a photo has been analysed. */
-export function suggestName(item: UnsavedItem, categoryName: string): string {
+export function suggestName(item: UnsavedItem, categories: Category[]): string {
   if (item.detectedColours.length === 0) {
     return '';
   }
+  const categoryName = findById(categories, item.categoryId)?.name ?? '';
   const name = `${resolveColour(item).trim()} ${getItemNoun(categoryName)}`.trim();
   return (name.charAt(0).toUpperCase() + name.slice(1)).slice(0, MAX_LENGTH.name);
 }

@@ -1,4 +1,6 @@
 /** Photos that are not saved yet live in `drafts/`. Saving copies them to `photos/`. */
+import { DRAFT_DIRECTORY, PHOTO_DIRECTORY } from '../db/locations';
+import { runCleanup } from '../db/runCleanup';
 import { listPhotoPaths } from '../domain/itemPhoto';
 import type { ItemPhoto } from '../domain/records';
 import type { FileStorage } from '../services/FileStorage';
@@ -10,8 +12,6 @@ export interface PipelineServices {
   generateId: () => string;
 }
 
-const DRAFTS_DIRECTORY = 'drafts';
-const PHOTOS_DIRECTORY = 'photos';
 const EXTENSIONS: Record<ImageFormat, string> = { jpeg: '.jpg', png: '.png', webp: '.webp' };
 
 /** Covers the largest encoded image several times. */
@@ -30,12 +30,17 @@ export function getPhotoFormat(path: string): ImageFormat {
   return path.endsWith(EXTENSIONS.jpeg) ? 'jpeg' : 'webp';
 }
 
+/** An imported photo is stored as WebP only when it has transparent pixels. */
+export function isTransparentPhoto(path: string): boolean {
+  return path.endsWith(EXTENSIONS.webp);
+}
+
 export async function writeDraftFile(
   { files, generateId }: PipelineServices,
   bytes: Uint8Array,
   format: ImageFormat,
 ): Promise<string> {
-  const path = `${DRAFTS_DIRECTORY}/${generateId()}${EXTENSIONS[format]}`;
+  const path = `${DRAFT_DIRECTORY}/${generateId()}${EXTENSIONS[format]}`;
   await files.writeBytes(path, bytes);
   return path;
 }
@@ -43,12 +48,14 @@ export async function writeDraftFile(
 /** Deletes every file in `drafts/` that `keptPhotos` do not reference. */
 export async function deleteDraftFiles(files: FileStorage, keptPhotos: ItemPhoto[]): Promise<void> {
   const keptPaths = new Set(keptPhotos.flatMap(listPhotoPaths));
-  const paths = await files.listFiles(DRAFTS_DIRECTORY);
+  const paths = await files.listFiles(DRAFT_DIRECTORY);
   await Promise.all(paths.filter((path) => !keptPaths.has(path)).map(files.deleteFile));
 }
 
-export async function deleteTemporaryFiles(files: FileStorage, uris: string[]): Promise<void> {
-  await Promise.all(uris.map(files.deleteTemporaryFile));
+export function deleteTemporaryFiles(files: FileStorage, uris: string[]): Promise<void> {
+  return runCleanup('delete the picked files', async () => {
+    await Promise.all(uris.map(files.deleteTemporaryFile));
+  });
 }
 
 function replacePaths(photo: ItemPhoto, replacements: Map<string, string>): ItemPhoto {
@@ -79,13 +86,13 @@ export async function savePhotos(
 ): Promise<boolean> {
   const draftPaths = photos
     .flatMap(listPhotoPaths)
-    .filter((path) => path.startsWith(`${DRAFTS_DIRECTORY}/`));
+    .filter((path) => path.startsWith(`${DRAFT_DIRECTORY}/`));
   const copies = new Map<string, string>();
   let isSaved = false;
   try {
     for (const draftPath of draftPaths) {
       const extension = draftPath.slice(draftPath.lastIndexOf('.'));
-      const savedPath = `${PHOTOS_DIRECTORY}/${generateId()}${extension}`;
+      const savedPath = `${PHOTO_DIRECTORY}/${generateId()}${extension}`;
       copies.set(draftPath, savedPath);
       await files.copyFile(draftPath, savedPath);
     }

@@ -20,11 +20,16 @@ const MIN_OPAQUE_ALPHA = 128;
 
 export type DraftPhoto = ItemPhoto & { photoUri: string };
 
-export class UnreadablePhotoError extends Error {
+class UnreadablePhotoError extends Error {
   constructor(cause: unknown) {
     super('The file cannot be decoded as an image', { cause });
     this.name = 'UnreadablePhotoError';
   }
+}
+
+/** Once its source has been decoded, a photo can only fail to be written. */
+export function classifyPhotoError(error: unknown): 'unreadable' | 'writeFailed' {
+  return error instanceof UnreadablePhotoError ? 'unreadable' : 'writeFailed';
 }
 
 /** Marks a failure of `pendingBitmap` as a fault of the file and not of the disk. */

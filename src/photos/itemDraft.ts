@@ -1,13 +1,13 @@
 /** Android can kill the process while a picker is open, so the form is stored for that time. */
 import * as v from 'valibot';
+import { ITEM_DRAFT_KEY } from '../db/locations';
+import { runCleanup } from '../db/runCleanup';
 import { batchEntrySchema } from '../domain/batchEntries';
 import { itemFormSchema } from '../domain/itemForm';
 import type { ItemPhoto } from '../domain/records';
 import type { AppServices } from '../services/AppServices';
 import { deleteDraftFiles, deleteTemporaryFiles } from './draftFiles';
 import { enqueuePhotoJob } from './photoQueue';
-
-const DRAFT_KEY = 'itemDraft';
 
 const itemDraftSchema = v.variant('screen', [
   v.object({ screen: v.literal('ItemEditor'), form: itemFormSchema }),
@@ -26,7 +26,7 @@ type DraftServices = Pick<AppServices, 'storage' | 'files' | 'photoPicker'>;
 
 /** Returns null when no draft is stored or the stored text is not a valid draft. */
 async function readDraft({ storage }: DraftServices): Promise<ItemDraft | null> {
-  const result = v.safeParse(storedDraftSchema, await storage.getItem(DRAFT_KEY));
+  const result = v.safeParse(storedDraftSchema, await storage.getItem(ITEM_DRAFT_KEY));
   return result.success ? result.output : null;
 }
 
@@ -38,11 +38,11 @@ function listDraftPhotos(draft: ItemDraft | null): ItemPhoto[] {
 }
 
 export function storeDraft({ storage }: DraftServices, draft: ItemDraft): Promise<void> {
-  return storage.multiSet([[DRAFT_KEY, JSON.stringify(draft)]]);
+  return storage.multiSet([[ITEM_DRAFT_KEY, JSON.stringify(draft)]]);
 }
 
 export function removeDraft({ storage }: DraftServices): Promise<void> {
-  return storage.multiRemove([DRAFT_KEY]);
+  return storage.multiRemove([ITEM_DRAFT_KEY]);
 }
 
 /**
@@ -50,12 +50,14 @@ export function removeDraft({ storage }: DraftServices): Promise<void> {
  * picker; its draft is stored then, and its files are kept for `recoverDraft`.
  */
 export function discardDraftFiles(services: DraftServices, temporaryUris: string[]): Promise<void> {
-  return enqueuePhotoJob(async () => {
-    if ((await readDraft(services)) === null) {
-      await deleteDraftFiles(services.files, []);
-      await deleteTemporaryFiles(services.files, temporaryUris);
-    }
-  });
+  return enqueuePhotoJob(() =>
+    runCleanup('delete the draft files', async () => {
+      if ((await readDraft(services)) === null) {
+        await deleteDraftFiles(services.files, []);
+        await deleteTemporaryFiles(services.files, temporaryUris);
+      }
+    }),
+  );
 }
 
 /** Takes the stored draft and the picker's pending result, and deletes every other draft file. */
