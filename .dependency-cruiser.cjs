@@ -5,7 +5,7 @@ const ALLOWED_LAYERS = {
   hooks: ['components', 'store', 'db', 'theme', 'domain'],
   components: ['theme', 'domain'],
   store: ['photos', 'db', 'domain'],
-  photos: ['domain'],
+  photos: ['db', 'domain'],
   db: ['domain'],
   theme: ['domain'],
   services: ['components', 'domain'],
