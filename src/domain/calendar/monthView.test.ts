@@ -1,7 +1,13 @@
 import { buildData, buildItem, buildTrip, buildWear, TODAY } from '../../../test/builders';
 import { listCompanions } from './companions';
 import { buildItemHeatmap, buildMonthHeatmap } from './heatmaps';
-import { buildCalendarDay, countStreakDays, summariseWears } from './monthView';
+import {
+  buildCalendarDay,
+  buildMonthView,
+  listTripSpans,
+  countStreakDays,
+  summariseWears,
+} from './monthView';
 
 const [tee, jeans, coat] = ['tee', 'jeans', 'coat'].map((id) => buildItem({ id }));
 const items = [tee, jeans, coat];
@@ -29,6 +35,19 @@ describe('buildCalendarDay', () => {
     const trip = buildTrip({ startDate: '2027-01-08', endDate: TODAY });
 
     expect(buildCalendarDay(buildData({ trips: [trip] }), TODAY).trip).toBe(trip);
+  });
+});
+
+describe('listTripSpans', () => {
+  it('splits a trip at the end of a week', () => {
+    const trip = buildTrip({ startDate: '2027-01-09', endDate: '2027-01-13' });
+
+    const { weeks } = buildMonthView(buildData({ trips: [trip] }), '2027-01', 1);
+
+    expect(weeks.flatMap(listTripSpans)).toEqual([
+      { trip, startIndex: 5, dayCount: 2 },
+      { trip, startIndex: 0, dayCount: 3 },
+    ]);
   });
 });
 

@@ -21,6 +21,13 @@ export interface CalendarDay {
   trip: Trip | null;
 }
 
+export interface TripSpan {
+  trip: Trip;
+  /** The index of the first day in its week. */
+  startIndex: number;
+  dayCount: number;
+}
+
 export interface WearSummary {
   dayCount: number;
   wearCount: number;
@@ -70,6 +77,22 @@ export function buildMonthView(data: AppData, month: string, firstWeekday: numbe
     week.map((date) => (date === null ? null : buildCalendarDay(monthData, date))),
   );
   return { weeks, summary: summariseWears(monthData, month) };
+}
+
+/** Merges the consecutive days of `week` that have the same trip. */
+export function listTripSpans(week: readonly (CalendarDay | null)[]): TripSpan[] {
+  const spans: TripSpan[] = [];
+  week.forEach((day, dayIndex) => {
+    if (!day?.trip) {
+      return;
+    }
+    if (week[dayIndex - 1]?.trip === day.trip) {
+      spans[spans.length - 1].dayCount += 1;
+    } else {
+      spans.push({ trip: day.trip, startIndex: dayIndex, dayCount: 1 });
+    }
+  });
+  return spans;
 }
 
 /** Counts the consecutive days with a wear that end today or, before today is logged, yesterday. */

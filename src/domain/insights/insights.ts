@@ -16,7 +16,6 @@ import { buildRankings, type Rankings } from './rankings';
 import { listDailyWears, listItemUsage } from './usage';
 
 export interface Insights {
-  period: Period;
   /** The items that are not archived. */
   items: ClothingItem[];
   /** `items`, split by whether they were worn in the period. */
@@ -38,7 +37,6 @@ export function computeInsights(data: AppData, period: Period, today: string): I
   const usage = listItemUsage(data, range);
   const wornUsage = usage.filter(({ wearCount }) => wearCount > 0);
   return {
-    period,
     items,
     wornItems: wornUsage.map(({ item }) => item),
     unwornItems: usage.filter(({ wearCount }) => wearCount === 0).map(({ item }) => item),

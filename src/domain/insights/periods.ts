@@ -72,6 +72,6 @@ export function buildTimeline(
   return bars;
 }
 
-export function listBarItemIds(bar: TimelineBar): string[] {
-  return [...new Set(bar.parts.flatMap(({ itemIds }) => itemIds))];
+export function listBarItemIds(bars: readonly TimelineBar[]): string[] {
+  return [...new Set(bars.flatMap(({ parts }) => parts).flatMap(({ itemIds }) => itemIds))];
 }

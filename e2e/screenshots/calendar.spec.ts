@@ -1,0 +1,176 @@
+import { expect, test, type Page } from '@playwright/test';
+import type { AppData } from '../../src/domain/appData';
+import { buildWear } from '../../test/builders';
+import { buildSampleData, captureScreen, openPreview, TODAY } from '../harness';
+
+async function press(
+  page: Page,
+  name: string | RegExp,
+  role: 'button' | 'radio' | 'checkbox' = 'button',
+) {
+  await page.getByRole(role, { name, exact: true }).last().click();
+}
+
+async function openCalendar(page: Page, source?: Parameters<typeof openPreview>[1]) {
+  await openPreview(page, source);
+  await page.getByLabel('Outfits', { exact: true }).click();
+  await press(page, 'Calendar', 'radio');
+}
+
+/** Scrolls the heading to the top of its scroll view. */
+async function scrollToHeading(page: Page, name: string) {
+  await page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
+    heading.style.scrollMarginTop = '28px';
+    heading.scrollIntoView();
+  });
+}
+
+function buildSparseData(): AppData {
+  const data = buildSampleData();
+  const items = data.items
+    .slice(0, 3)
+    .map((item) => ({ ...item, price: null, brand: null, purchaseDate: null }));
+  return { ...data, items, outfits: [], trips: [], pairingRules: [], wears: [] };
+}
+
+/** A wear and a plan for today with the longest texts, and two earlier plans. */
+function buildBusyData(): AppData {
+  const data = buildSampleData();
+  const [outfit, otherOutfit] = data.outfits;
+  outfit.name = 'The very long name of an outfit for a cold Monday at the office'.slice(0, 60);
+  const plan = { status: 'planned' as const, itemIds: otherOutfit.itemIds };
+  data.wears.push(
+    buildWear({ itemIds: outfit.itemIds, outfitId: outfit.id, note: 'Lunch with Sam. '.repeat(6) }),
+    buildWear({ ...plan, outfitId: otherOutfit.id }),
+    buildWear({ ...plan, date: '2027-01-08' }),
+    buildWear({ ...plan, date: '2027-01-06', tripId: data.trips[0].id }),
+  );
+  return data;
+}
+
+test('calendar with no clothes', async ({ page }) => {
+  await openCalendar(page);
+  await captureScreen(page, 'calendar-empty');
+  await press(page, /^Tuesday,? 12 January/);
+  await captureScreen(page, 'calendar-day-empty');
+  await press(page, 'Plan an outfit');
+  await captureScreen(page, 'calendar-editor-no-clothes');
+});
+
+test('month and year', async ({ page }) => {
+  await openCalendar(page, 'sample');
+  await captureScreen(page, 'calendar-month');
+  await press(page, 'Previous month');
+  await captureScreen(page, 'calendar-month-full');
+  await scrollToHeading(page, 'December in figures');
+  await captureScreen(page, 'calendar-month-summary');
+  await press(page, 'Year', 'radio');
+  await captureScreen(page, 'calendar-year');
+  await press(page, '2026');
+  await captureScreen(page, 'calendar-month-picker');
+});
+
+test('a swipe changes the month without opening a day', async ({ page }) => {
+  await openCalendar(page, 'sample');
+  const cell = page.getByRole('button', { name: /^Saturday,? 2 January/ });
+  await cell.hover();
+  const { x, y } = (await cell.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(x - 120, y + 25, { steps: 8 });
+  await page.mouse.up();
+  await expect(page.getByRole('button', { name: 'February 2027' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('entries and plans', async ({ page }) => {
+  await openCalendar(page, { data: buildBusyData() });
+  await captureScreen(page, 'calendar-due');
+  await press(page, /plans to confirm/);
+  await captureScreen(page, 'calendar-due-sheet');
+  await press(page, 'Close');
+  await press(page, 'Did you wear this?');
+  await captureScreen(page, 'calendar-day');
+  await press(page, 'More actions');
+  await captureScreen(page, 'calendar-entry-menu');
+  await press(page, 'Delete');
+  await captureScreen(page, 'calendar-entry-deleted');
+});
+
+test('wear editor', async ({ page }) => {
+  const data = buildSampleData();
+  const outfit = data.outfits.at(-1)!;
+  data.wears.push(buildWear({ date: TODAY, itemIds: outfit.itemIds, outfitId: outfit.id }));
+  await openCalendar(page, { data });
+  await press(page, /^Tuesday,? 12 January/);
+  await press(page, 'Plan an outfit');
+  await captureScreen(page, 'calendar-editor');
+  await press(page, 'Outfits', 'radio');
+  await press(page, outfit.name, 'radio');
+  await captureScreen(page, 'calendar-editor-outfit');
+  await press(page, 'Items', 'radio');
+  await press(page, /^Remove /);
+  await press(page, 'Save as outfit', 'checkbox');
+  await press(page, 'Add note');
+  await press(page, 'Save');
+  await captureScreen(page, 'calendar-editor-error');
+});
+
+test('wear editor with a full disk', async ({ page }) => {
+  await openCalendar(page, 'disk-full');
+  await press(page, 'What are you wearing?');
+  await page.getByRole('checkbox').first().click();
+  await press(page, 'Save');
+  await captureScreen(page, 'calendar-editor-write-failure');
+});
+
+test('wear history of an item', async ({ page }) => {
+  await openCalendar(page, 'sample');
+  await page.getByTestId('item-tile').last().waitFor();
+  await page
+    .getByTestId('item-tile')
+    .filter({ hasText: /\d wears/ })
+    .first()
+    .click();
+  await press(page, 'Wear today');
+  await scrollToHeading(page, 'Last six months');
+  await captureScreen(page, 'calendar-item-history');
+});
+
+test('insights with no clothes', async ({ page }) => {
+  await openPreview(page);
+  await press(page, 'Insights');
+  await captureScreen(page, 'insights-empty');
+});
+
+test('insights with little data', async ({ page }) => {
+  await openPreview(page, { data: buildSparseData() });
+  await press(page, 'Insights');
+  await captureScreen(page, 'insights-sparse');
+  await scrollToHeading(page, 'Most worn');
+  await captureScreen(page, 'insights-sparse-rankings');
+  await scrollToHeading(page, 'Sales');
+  await captureScreen(page, 'insights-sparse-money');
+});
+
+test('insights', async ({ page }) => {
+  await openPreview(page, 'sample');
+  await press(page, 'Insights');
+  await captureScreen(page, 'insights-overview');
+  await press(page, 'Colour', 'radio');
+  for (const heading of ['What you own', 'Cost per wear', 'Waiting to be worn', 'Spending']) {
+    await scrollToHeading(page, heading);
+    await captureScreen(page, `insights-${heading.toLowerCase().replaceAll(' ', '-')}`);
+  }
+  await press(page, '30 days', 'radio');
+  await scrollToHeading(page, 'Wears');
+  await captureScreen(page, 'insights-30-days');
+  await press(page, 'Show wears as a list');
+  await captureScreen(page, 'insights-list');
+});
+
+test('insights over ten years', async ({ page }) => {
+  await openPreview(page, 'large');
+  await press(page, 'Insights');
+  await press(page, 'All time', 'radio');
+  await captureScreen(page, 'insights-large');
+});

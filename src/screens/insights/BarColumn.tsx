@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import Svg, { Rect } from 'react-native-svg';
+import styled, { useTheme } from 'styled-components/native';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+
+interface Props {
+  accessibleName: string;
+  axisLabel: string;
+  /** Shown above the bar. */
+  valueText: string;
+  /** The height of the bar, from 0 to 1. A bar of 0 cannot be pressed. */
+  fraction: number;
+  isHighlighted: boolean;
+  onPress: () => void;
+}
+
+const MAX_HEIGHT = 104;
+const MIN_HEIGHT = 4;
+
+/** One vertical bar of a chart, with its value above and its label below. */
+export function BarColumn(props: Props): ReactElement {
+  const { accessibleName, axisLabel, valueText, fraction, isHighlighted, onPress } = props;
+  const { colours } = useTheme();
+  const height = Math.max(MIN_HEIGHT, fraction * MAX_HEIGHT);
+  const isEmpty = fraction === 0;
+  const barColour = isHighlighted ? colours.accent : colours.primary;
+  return (
+    <Container
+      as={isEmpty ? undefined : Touchable}
+      {...(isEmpty ? { role: 'img' } : { onPress })}
+      accessible
+      aria-label={accessibleName}
+    >
+      <ValueText
+        variant="caption"
+        colour="textMuted"
+        isCentred
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
+        {valueText}
+      </ValueText>
+      <Svg aria-hidden width="100%" height={height}>
+        <Rect
+          x="16%"
+          width="68%"
+          height={height}
+          rx={Math.min(5, height / 2)}
+          fill={isEmpty ? colours.surfaceMuted : barColour}
+        />
+      </Svg>
+      <Text
+        variant="caption"
+        colour="textMuted"
+        isCentred
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {axisLabel}
+      </Text>
+    </Container>
+  );
+}
+
+const Container = styled.View`
+  flex: 1;
+  align-items: center;
+  justify-content: flex-end;
+  gap: 4px;
+  min-height: ${MAX_HEIGHT + 44}px;
+`;
+
+/** Wider than its column, so that a long value is not truncated. */
+const ValueText = styled(Text)`
+  width: 90px;
+  max-width: 90px;
+  font-size: 11px;
+  pointer-events: none;
+`;
