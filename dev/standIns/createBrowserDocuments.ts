@@ -1,7 +1,18 @@
 import type { DocumentPicker, ExternalDocument } from '../../src/services/DocumentPicker';
-import { createBlobDocument } from './createBlobDocument';
 
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
+
+function describeBlob(blob: Blob): ExternalDocument {
+  return {
+    localCopySize: 0,
+    openReader: async () => ({
+      size: blob.size,
+      read: async (offset, length) =>
+        new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+      close: () => undefined,
+    }),
+  };
+}
 
 function downloadBlob(fileName: string, blob: Blob): void {
   const link = document.createElement('a');
@@ -18,7 +29,7 @@ function pickDocument(): Promise<ExternalDocument | null> {
     input.addEventListener('cancel', () => resolve(null));
     input.addEventListener('change', () => {
       const file = input.files?.[0];
-      resolve(file ? createBlobDocument(file.name, file) : null);
+      resolve(file ? describeBlob(file) : null);
     });
     input.click();
   });
@@ -31,13 +42,14 @@ export function createBrowserDocuments(): DocumentPicker {
     async createDocument(fileName, mimeType) {
       let parts: Blob[] = [];
       return {
+        fileName,
         async write(bytes) {
           parts.push(new Blob([bytes.slice()]));
         },
         async close() {
           const blob = new Blob(parts, { type: mimeType });
           downloadBlob(fileName, blob);
-          return createBlobDocument(fileName, blob);
+          return describeBlob(blob);
         },
         discard() {
           parts = [];

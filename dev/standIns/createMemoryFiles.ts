@@ -41,9 +41,6 @@ export function createMemoryFiles(
     deleteFile,
     listFiles,
     hasFile: (path) => contents.has(path),
-    getFileSize: (path) => contents.get(path)?.length ?? 0,
-    readText: async (path) => new TextDecoder().decode(await readBytes(path)),
-    writeText: (path, text) => writeBytes(path, new TextEncoder().encode(text)),
     copyFile: async (sourcePath, targetPath) => writeBytes(targetPath, await readBytes(sourcePath)),
     async moveFile(sourcePath, targetPath) {
       if (contents.has(targetPath)) {

@@ -32,3 +32,8 @@ export function findUnusedBackupKey(key: string, storedKeys: readonly string[]):
 export function isPhotoPath(path: string): boolean {
   return PHOTO_PATH_PATTERN.test(path);
 }
+
+/** Returns where a restore keeps a photo until the user has confirmed. */
+export function getStagingPath(photoPath: string): string {
+  return `${RESTORE_DIRECTORY}/${photoPath}`;
+}

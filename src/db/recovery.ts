@@ -3,7 +3,7 @@ import { indexById, type Identified } from '../domain/collections';
 import { RECOVERED_CATEGORY_NAME } from './repairReferences';
 import type { DataKey } from './serialise';
 
-export const KEY_LABELS: Record<DataKey, string> = {
+const KEY_LABELS: Record<DataKey, string> = {
   categories: 'categories',
   items: 'items',
   occasions: 'occasions',
@@ -13,6 +13,8 @@ export const KEY_LABELS: Record<DataKey, string> = {
   pairingRules: 'pairing rules',
   settings: 'settings',
 };
+
+const MAX_LISTED_KEYS = 2;
 
 export interface RecoveryReport {
   damagedKeys: DataKey[];
@@ -38,8 +40,9 @@ export function mergeSnapshot(data: AppData, snapshot: AppData, keys: DataKey[])
 }
 
 function formatKeys(keys: DataKey[]): string {
-  const labels = keys.map((key) => KEY_LABELS[key]);
-  return [labels.slice(0, -1).join(', '), labels[labels.length - 1]].filter(Boolean).join(' and ');
+  return keys.length > MAX_LISTED_KEYS
+    ? 'wardrobe'
+    : keys.map((key) => KEY_LABELS[key]).join(' and ');
 }
 
 /** Returns the text of the recovery notice, or null when there is nothing to report. */
@@ -50,7 +53,7 @@ export function describeRecovery(report: RecoveryReport): string | null {
     recoveredKeys.length > 0 &&
       `Cedar recovered your ${formatKeys(recoveredKeys)} from its automatic copy on this device. Check your latest changes.`,
     lostKeys.length > 0 &&
-      `Some of your ${formatKeys(lostKeys)} couldn't be read and were set aside. If anything is missing, restore a backup in Settings.`,
+      `Some of your ${formatKeys(lostKeys)} couldn't be read. If anything is missing, restore a backup in Settings.`,
     hasUncategorisedItems && `Items that lost their category are in “${RECOVERED_CATEGORY_NAME}”.`,
   ];
   return sentences.filter(Boolean).join(' ') || null;

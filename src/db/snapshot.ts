@@ -33,7 +33,7 @@ async function listSequences(files: FileStorage): Promise<number[]> {
 /** Moves the snapshot to a new name, because a move that overwrites deletes its target first. */
 async function replaceSnapshot(files: FileStorage, text: string): Promise<void> {
   const sequences = await listSequences(files);
-  await files.writeText(TEMPORARY_PATH, text);
+  await files.writeBytes(TEMPORARY_PATH, new TextEncoder().encode(text));
   await files.moveFile(TEMPORARY_PATH, getSnapshotPath((sequences[0] ?? 0) + 1));
   for (const sequence of sequences) {
     await files.deleteFile(getSnapshotPath(sequence));
@@ -43,7 +43,8 @@ async function replaceSnapshot(files: FileStorage, text: string): Promise<void> 
 /** Returns the newest snapshot that parses, or null. */
 export async function readSnapshot(files: FileStorage): Promise<RawData | null> {
   for (const sequence of await listSequences(files)) {
-    const raw = parseRawData(await files.readText(getSnapshotPath(sequence)));
+    const bytes = await files.readBytes(getSnapshotPath(sequence));
+    const raw = parseRawData(new TextDecoder().decode(bytes));
     if (raw) {
       return raw;
     }

@@ -24,7 +24,7 @@ export const ITEM_SORTS = [
 ] as const;
 
 const id = v.string();
-const timestamp = v.pipe(v.string(), v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d/));
+export const timestampSchema = v.pipe(v.string(), v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d/));
 const localDate = v.pipe(v.string(), v.isoDate());
 const price = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_PRICE));
 const flag = v.optional(v.boolean(), false);
@@ -63,7 +63,7 @@ export const categorySchema = v.pipe(
     name: label,
     sortOrder: v.pipe(v.number(), v.integer()),
     isDefault: v.boolean(),
-    createdAt: timestamp,
+    createdAt: timestampSchema,
     icon: v.optional(v.picklist(GARMENT_ICONS)),
   }),
   v.transform((category) => ({ ...category, icon: category.icon ?? guessIcon(category.name) })),
@@ -87,8 +87,8 @@ export const itemSchema = v.object({
   categoryId: id,
   colour: defineNullableText(MAX_LENGTH.colour),
   notes: defineNullableText(MAX_LENGTH.itemNotes),
-  createdAt: timestamp,
-  updatedAt: timestamp,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
   ...itemPhotoSchema.entries,
   brand: defineNullableText(MAX_LENGTH.brand),
   size: defineNullableText(MAX_LENGTH.size),
@@ -126,8 +126,8 @@ export const outfitSchema = v.object({
   itemIds: outfitItemIds,
   occasionId: defineNullable(id),
   notes: defineNullableText(MAX_LENGTH.outfitNotes),
-  createdAt: timestamp,
-  updatedAt: timestamp,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
   isFavourite: flag,
   /** Null selects a background from the outfit id. */
   background: defineNullable(v.picklist(CANVAS_BACKGROUNDS)),
@@ -135,7 +135,7 @@ export const outfitSchema = v.object({
   placements: defineList(placementSchema),
 });
 
-export const occasionSchema = v.object({ id, name: label, createdAt: timestamp });
+export const occasionSchema = v.object({ id, name: label, createdAt: timestampSchema });
 
 export const wearSchema = v.object({
   id,
@@ -147,8 +147,8 @@ export const wearSchema = v.object({
   /** Set when the entry is the outfit of one day of a trip. */
   tripId: defineNullable(id),
   note: defineNullableText(MAX_LENGTH.wearNote),
-  createdAt: timestamp,
-  updatedAt: timestamp,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
 
 export const tripSchema = v.object({
@@ -161,15 +161,15 @@ export const tripSchema = v.object({
   extraItemIds: defineList(id),
   packedItemIds: defineList(id),
   extras: defineList(v.object({ id, text: name, isPacked: v.boolean() })),
-  createdAt: timestamp,
-  updatedAt: timestamp,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
 
 /** Two items that are never suggested together. */
 export const pairingRuleSchema = v.object({
   id,
   itemIds: v.tuple([id, id]),
-  createdAt: timestamp,
+  createdAt: timestampSchema,
 });
 
 export const settingsSchema = v.object({
@@ -185,8 +185,8 @@ export const settingsSchema = v.object({
   /** An ISO 4217 code; null follows the device. */
   currency: defineNullable(v.pipe(v.string(), v.regex(/^[A-Z]{3}$/))),
   weather: v.optional(v.picklist(WEATHERS), 'mild'),
-  lastBackupAt: defineNullable(timestamp),
-  backupReminderDismissedAt: defineNullable(timestamp),
+  lastBackupAt: defineNullable(timestampSchema),
+  backupReminderDismissedAt: defineNullable(timestampSchema),
 });
 
 export type Category = v.InferOutput<typeof categorySchema>;

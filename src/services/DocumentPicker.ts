@@ -1,4 +1,5 @@
 export interface DocumentReader {
+  size: number;
   /** Returns fewer than `length` bytes only at the end of the file. */
   read: (offset: number, length: number) => Promise<Uint8Array>;
   close: () => void;
@@ -6,14 +7,13 @@ export interface DocumentReader {
 
 /** A file outside the app's own directories. */
 export interface ExternalDocument {
-  name: string;
-  size: number;
   /** The free space that `openReader` needs, for a local copy of a file that cannot seek. */
   localCopySize: number;
   openReader: () => Promise<DocumentReader>;
 }
 
 export interface DocumentWriter {
+  fileName: string;
   /** Appends `bytes`. */
   write: (bytes: Uint8Array) => Promise<void>;
   /** Closes the file and returns it, so that it can be read back. */

@@ -3,14 +3,9 @@ export interface FileStorage {
   /** Returns the URI from which an image view loads `path`. */
   resolveUri: (path: string) => string;
   hasFile: (path: string) => boolean;
-  /** Returns the size in bytes, or 0 when the file is missing. */
-  getFileSize: (path: string) => number;
   readBytes: (path: string) => Promise<Uint8Array>;
-  readText: (path: string) => Promise<string>;
   /** Creates parent directories. Not atomic. */
   writeBytes: (path: string, bytes: Uint8Array) => Promise<void>;
-  /** Writes UTF-8. Creates parent directories. Not atomic. */
-  writeText: (path: string, text: string) => Promise<void>;
   /** Copies a temporary file, such as a picker result, to `path`. Creates parent directories. */
   importFile: (sourceUri: string, path: string) => Promise<void>;
   /** Creates parent directories and replaces an existing target. Not atomic. */

@@ -8,11 +8,13 @@ import { runCleanup } from '../db/runCleanup';
 import { createInitialData, type AppData, type ChangeContext } from '../domain/appData';
 import { toLocalDate } from '../domain/dates';
 import type { AppServices } from '../services/AppServices';
+import { createBackupActions } from './createBackupActions';
 import type { AppState, WriteResult } from './types';
 
 export type AppStore = StoreApi<AppState>;
 
-export type StoreServices = DatabaseServices & Pick<AppServices, 'clock' | 'generateId'>;
+export type StoreServices = DatabaseServices &
+  Pick<AppServices, 'documents' | 'clock' | 'generateId'>;
 
 export function createAppStore(services: StoreServices): AppStore {
   const { files, clock, generateId } = services;
@@ -89,6 +91,13 @@ export function createAppStore(services: StoreServices): AppStore {
         }),
 
       dismissRecoveryNotice: () => set({ recoveryNotice: null }),
+
+      ...createBackupActions({
+        services,
+        getState: get,
+        createContext,
+        writeSnapshot: database.writeSnapshot,
+      }),
     };
   });
 }

@@ -1,10 +1,11 @@
 import type { AppData, Change } from '../domain/appData';
+import type { BackupActions } from './backupTypes';
 
 export type StartupStatus = 'loading' | 'ready' | 'readFailed' | 'newerVersion';
 
 export type WriteResult = { ok: true } | { ok: false; error: unknown };
 
-export interface AppState {
+export interface AppState extends BackupActions {
   status: StartupStatus;
   /** Valid only when `status` is 'ready'. */
   data: AppData;
@@ -14,6 +15,7 @@ export interface AppState {
   load: () => Promise<void>;
   /** Queues `change`, writes its result, and updates `data` only after the write succeeds. */
   commit: (change: Change) => Promise<WriteResult>;
+  /** An erase that fails after it has started sets 'readFailed', and `load` finishes it. */
   eraseAll: () => Promise<WriteResult>;
   dismissRecoveryNotice: () => void;
 }

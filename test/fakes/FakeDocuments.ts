@@ -27,6 +27,7 @@ export class FakeDocuments implements DocumentPicker {
     const parts: Uint8Array[] = [];
     this.savedFiles.set(fileName, new Uint8Array());
     return {
+      fileName,
       write: async (bytes) => {
         this.onOperation('write', fileName);
         parts.push(bytes.slice());
@@ -50,15 +51,13 @@ export class FakeDocuments implements DocumentPicker {
 
   /** Needs a local copy, as an Android content URI does. */
   private describeDocument(name: string, getBytes: () => Uint8Array): ExternalDocument {
-    const size = getBytes().length;
     return {
-      name,
-      size,
-      localCopySize: size,
+      localCopySize: getBytes().length,
       openReader: async () => {
         this.onOperation('open', name);
         this.openReaderCount += 1;
         return {
+          size: getBytes().length,
           read: async (offset, length) => {
             this.onOperation('read', name);
             return new Uint8Array(getBytes().subarray(offset, offset + length));

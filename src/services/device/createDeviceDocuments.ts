@@ -11,6 +11,7 @@ const CANCELLATION_CODE = /^ERR_.*CANCELLED$/;
 function openFileReader(file: File, onClose?: () => void): DocumentReader {
   const handle = file.open(FileMode.ReadOnly);
   return {
+    size: file.size,
     // Synchronous, so that no other read moves the offset between the seek and the read.
     async read(offset, length) {
       handle.offset = offset;
@@ -33,8 +34,6 @@ async function openLocalCopy(file: File): Promise<DocumentReader> {
 function describeDocument(file: File, onFileClose?: () => void): ExternalDocument {
   const isContentUri = file.uri.startsWith('content:');
   return {
-    name: file.name,
-    size: file.size,
     localCopySize: isContentUri ? file.size : 0,
     openReader: async () =>
       isContentUri ? openLocalCopy(file) : openFileReader(file, onFileClose),
@@ -73,7 +72,8 @@ async function createDocument(fileName: string, mimeType: string): Promise<Docum
   if (!directory) {
     return null;
   }
-  const file = directory.createFile(findUnusedName(directory, fileName), mimeType);
+  const unusedName = findUnusedName(directory, fileName);
+  const file = directory.createFile(unusedName, mimeType);
   const handle = file.open(FileMode.WriteOnly);
   let isOpen = true;
 
@@ -85,6 +85,7 @@ async function createDocument(fileName: string, mimeType: string): Promise<Docum
   }
 
   return {
+    fileName: unusedName,
     write: (bytes) => handle.writeBytes(bytes),
     async close() {
       closeHandle();

@@ -20,11 +20,15 @@ export function createDeviceFiles(): FileStorage {
   return {
     resolveUri: (path) => Paths.join(root, path),
     hasFile: (path) => getFile(path).exists,
-    getFileSize: (path) => getFile(path).size ?? 0,
     readBytes: async (path) => getFile(path).bytes(),
-    readText: async (path) => getFile(path).text(),
-    writeBytes: async (path, bytes) => prepareTarget(path).write(bytes),
-    writeText: async (path, text) => prepareTarget(path).write(text),
+    async writeBytes(path, bytes) {
+      const file = prepareTarget(path);
+      await file.write(bytes);
+      // Android ignores a short write, which a disk that fills up produces.
+      if (file.size !== bytes.length) {
+        throw new Error(`Wrote ${file.size} of ${bytes.length} bytes to "${path}"`);
+      }
+    },
     importFile: async (sourceUri, path) =>
       new File(sourceUri).copy(prepareTarget(path), { overwrite: true }),
     copyFile: async (sourcePath, targetPath) =>
@@ -34,9 +38,10 @@ export function createDeviceFiles(): FileStorage {
     deleteDirectory: async (directory) => deleteIfPresent(new Directory(root, directory)),
     deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
     clearTemporaryFiles: async () => Paths.cache.list().forEach(deleteIfPresent),
-    async listFiles(path) {
-      const directory = new Directory(root, path);
-      return directory.exists ? directory.list().map(({ name }) => `${path}/${name}`) : [];
+    async listFiles(directory) {
+      // `list` would create a native object and parse a URL for each of thousands of photos.
+      const entry = new Directory(root, directory);
+      return (entry.exists ? (entry.info().files ?? []) : []).map((name) => `${directory}/${name}`);
     },
     getFreeBytes: () => Paths.availableDiskSpace,
   };

@@ -1,0 +1,137 @@
+/** The only module that imports zip.js. It avoids the classes that need a full `Blob`. */
+import * as zip from '@zip.js/zip.js/index-native.cjs';
+import type { DocumentReader, DocumentWriter } from '../../services/DocumentPicker';
+import { BackupError, toBackupError, type BackupFailure } from './BackupError';
+import type { Job } from './createJob';
+import { MAX_ENTRY_BYTES, MAX_ENTRY_COUNT, MAX_TOTAL_BYTES } from './format';
+
+/** Hermes has neither workers nor native compression streams. */
+const CODEC_OPTIONS = { useWebWorkers: false, useCompressionStream: false };
+
+/** The first bytes of a local file header. */
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+
+const FAILURES_BY_MESSAGE: Partial<Record<string, BackupFailure>> = {
+  [zip.ERR_EOCDR_NOT_FOUND]: 'truncated',
+  [zip.ERR_INVALID_CRC32]: 'badChecksum',
+  [zip.ERR_ENCRYPTED]: 'encrypted',
+};
+
+export interface ArchiveEntry {
+  /** As stored, with forward slashes. Not safe to use as a file path. */
+  name: string;
+  /** The declared size after inflation, which `read` enforces. */
+  size: number;
+  /** Checks the CRC-32. */
+  read: () => Promise<Uint8Array>;
+}
+
+export interface ArchiveWriter {
+  add: (name: string, bytes: Uint8Array) => Promise<void>;
+  close: () => Promise<unknown>;
+}
+
+type ByteSource = Pick<DocumentReader, 'size' | 'read'>;
+
+/** Yields to the UI between chunks. */
+class DocumentSource extends zip.Reader<null> {
+  private readonly document: ByteSource;
+  private readonly job: Job;
+
+  constructor(document: ByteSource, job: Job) {
+    super(null);
+    this.document = document;
+    this.job = job;
+    this.size = document.size;
+  }
+
+  override async readUint8Array(offset: number, length: number): Promise<Uint8Array> {
+    await this.job.yieldIfDue();
+    const availableLength = Math.max(0, Math.min(length, this.size - offset));
+    if (availableLength > MAX_ENTRY_BYTES) {
+      throw new BackupError('tooLarge');
+    }
+    return this.document.read(offset, availableLength).catch((cause: unknown) => {
+      throw new BackupError('readFailed', { cause });
+    });
+  }
+}
+
+function translateZipError(error: unknown, path?: string): BackupError {
+  const failure = error instanceof Error ? FAILURES_BY_MESSAGE[error.message] : undefined;
+  return failure
+    ? new BackupError(failure, { path, cause: error })
+    : toBackupError(error, 'damagedArchive');
+}
+
+function describeEntry(entry: zip.FileEntry): ArchiveEntry {
+  return {
+    name: entry.filename,
+    size: entry.uncompressedSize,
+    read: () =>
+      entry.getData(new zip.Uint8ArrayWriter()).catch((error: unknown) => {
+        throw translateZipError(error, entry.filename);
+      }),
+  };
+}
+
+/** Lists the files from the central directory and checks the limits, without inflating any. */
+export async function listArchiveEntries(
+  document: DocumentReader,
+  job: Job,
+): Promise<ArchiveEntry[]> {
+  const source = new DocumentSource(document, job);
+  const signature = await source.readUint8Array(0, ZIP_SIGNATURE.length);
+  if (ZIP_SIGNATURE.some((byte, index) => signature[index] !== byte)) {
+    throw new BackupError('notZip');
+  }
+  const reader = new zip.ZipReader(source, {
+    ...CODEC_OPTIONS,
+    checkCrc32: true,
+    // The caller accepts only the exact paths of the format, and names any other in its error.
+    filenameValidation: 'tolerant',
+    normalizeFilename: (name) => name.replaceAll('\\', '/'),
+  });
+  const entries: ArchiveEntry[] = [];
+  let entryCount = 0;
+  let totalSize = 0;
+  try {
+    for await (const entry of reader.getEntriesGenerator()) {
+      const size = entry.uncompressedSize;
+      entryCount += 1;
+      totalSize += size;
+      if (size > MAX_ENTRY_BYTES || entryCount > MAX_ENTRY_COUNT || totalSize > MAX_TOTAL_BYTES) {
+        throw new BackupError('tooLarge');
+      }
+      if (!entry.directory) {
+        entries.push(describeEntry(entry));
+      }
+      await job.yieldIfDue();
+    }
+  } catch (error) {
+    throw translateZipError(error);
+  }
+  return entries;
+}
+
+export function createArchiveWriter(document: DocumentWriter, date: Date, job: Job): ArchiveWriter {
+  const output = new WritableStream<Uint8Array>({ write: (bytes) => document.write(bytes) });
+  const writer = new zip.ZipWriter(output, {
+    ...CODEC_OPTIONS,
+    // Photos are compressed already.
+    level: 0,
+    // Tools that read a ZIP as a stream cannot find the end of a stored entry with a descriptor.
+    dataDescriptor: false,
+    lastModDate: date,
+  });
+  return {
+    async add(name, bytes) {
+      const input: ByteSource = {
+        size: bytes.length,
+        read: async (offset, length) => bytes.slice(offset, offset + length),
+      };
+      await writer.add(name, new DocumentSource(input, job));
+    },
+    close: () => writer.close(),
+  };
+}
