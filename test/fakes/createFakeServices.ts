@@ -23,7 +23,7 @@ export function createFakeServices() {
     ...createFakePhotoServices(files),
     storage: new FakeStorage(),
     files,
-    documents: new FakeDocuments(files),
+    documents: new FakeDocuments(),
     viewCapture: { capturePng: jest.fn(async () => Uint8Array.of(0x89, 0x50, 0x4e, 0x47)) },
     clock: createFakeClock(),
     locale: { languageTag: 'en-GB', currency: 'GBP', firstWeekday: 1 },
