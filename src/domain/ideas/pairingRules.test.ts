@@ -1,4 +1,4 @@
-import { buildData, context } from '../../../test/builders';
+import { buildData, context, generateId } from '../../../test/builders';
 import { buildGarment } from '../../../test/wardrobeModel';
 import { deleteItems } from '../items';
 import { addPairingRule, deletePairingRule, isPairBlocked } from './pairingRules';
@@ -6,18 +6,20 @@ import { addPairingRule, deletePairingRule, isPairBlocked } from './pairingRules
 const wardrobe = buildData({
   items: [buildGarment('Tee', 'tops'), buildGarment('Jeans', 'bottoms')],
 });
-const data = addPairingRule(wardrobe, ['Tee', 'Jeans'], context);
+const data = addPairingRule(wardrobe, { id: generateId(), itemIds: ['Tee', 'Jeans'] }, context);
 
 it('blocks a pair in either order', () => {
   expect(isPairBlocked(data.pairingRules, 'Jeans', 'Tee')).toBe(true);
 });
 
 it('stores a pair once', () => {
-  expect(addPairingRule(data, ['Jeans', 'Tee'], context)).toBe(data);
+  expect(addPairingRule(data, { id: generateId(), itemIds: ['Jeans', 'Tee'] }, context)).toBe(data);
 });
 
 it('ignores a pair with an unknown item', () => {
-  expect(addPairingRule(wardrobe, ['Tee', 'unknown'], context)).toBe(wardrobe);
+  expect(addPairingRule(wardrobe, { id: generateId(), itemIds: ['Tee', 'unknown'] }, context)).toBe(
+    wardrobe,
+  );
 });
 
 it('allows the pair again after the rule is deleted', () => {

@@ -14,14 +14,14 @@ export function isPairBlocked(rules: PairingRule[], firstId: string, secondId: s
 /** A pair that is already blocked, or is not two existing items, leaves `data` unchanged. */
 export function addPairingRule(
   data: AppData,
-  itemIds: [string, string],
-  { now, generateId }: ChangeContext,
+  { id, itemIds }: Pick<PairingRule, 'id' | 'itemIds'>,
+  { now }: ChangeContext,
 ): AppData {
   const itemCount = new Set(resolveIds(data.items, itemIds)).size;
   if (itemCount < 2 || isPairBlocked(data.pairingRules, ...itemIds)) {
     return data;
   }
-  const rule = { id: generateId(), itemIds, createdAt: now };
+  const rule = { id, itemIds, createdAt: now };
   return { ...data, pairingRules: [...data.pairingRules, rule] };
 }
 

@@ -11,6 +11,8 @@ import { suitsAnySeason, WEATHER_SEASONS } from './weather';
 export interface Shortage {
   title: string;
   message: string;
+  /** The missing roles; empty when every role has items but they do not combine. */
+  roles: GarmentRole[];
   /** The category to add an item to; undefined when no category has the missing role. */
   categoryId: string | undefined;
 }
@@ -57,7 +59,8 @@ export function describeShortage(
   if (roles.length === 0) {
     return {
       title: 'Nothing goes together yet',
-      message: `The pieces for ${weather} weather share no season, or you chose not to pair them. Add a piece, or review Pairing rules in Settings.`,
+      message: `The pieces for ${weather} weather share no season, or you chose not to pair them.`,
+      roles,
       categoryId: undefined,
     };
   }
@@ -69,6 +72,7 @@ export function describeShortage(
   return {
     title: `You need ${nounList}`,
     message: explainAbsence(data, roles[0], weather) ?? requirement + categoryHint,
+    roles,
     categoryId,
   };
 }

@@ -42,6 +42,12 @@ export function getPackingProgress(data: AppData, trip: Trip): PackingProgress {
   return { packedCount: ticks.filter(Boolean).length, totalCount: ticks.length };
 }
 
+export function formatPackingProgress({ packedCount, totalCount }: PackingProgress): string {
+  return totalCount > 0 && packedCount === totalCount
+    ? 'All packed'
+    : `${packedCount} of ${totalCount} packed`;
+}
+
 function groupByCategory(data: AppData, items: ClothingItem[]): ChecklistGroup[] {
   const itemsByCategory = groupByKeys(items, (item) => [item.categoryId]);
   return sortCategories(data.categories).map(({ id, name }) => ({
@@ -96,8 +102,8 @@ export function toggleItemPacked(itemId: string): ChecklistEdit {
   return (trip) => ({ packedItemIds: toggleValue(trip.packedItemIds, itemId) });
 }
 
-export function setExtraItems(itemIds: readonly string[]): ChecklistEdit {
-  return () => ({ extraItemIds: [...new Set(itemIds)] });
+export function toggleExtraItem(itemId: string): ChecklistEdit {
+  return (trip) => ({ extraItemIds: toggleValue(trip.extraItemIds, itemId) });
 }
 
 /** Returns the message for the user, or null when `text` can be added to the trip's extras. */

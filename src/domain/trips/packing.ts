@@ -12,8 +12,12 @@ const PACKED_ITEM_BONUS = 8;
 const SHARED_OCCASION_BONUS = 4;
 
 /** Returns true for a day that "Pack for me" fills. */
-export function isOpenDay({ date, entries }: TripDay, today: string): boolean {
+function isOpenDay({ date, entries }: TripDay, today: string): boolean {
   return entries.length === 0 && date >= today;
+}
+
+export function countOpenDays(wears: WearEntry[], trip: Trip, today: string): number {
+  return listTripDays(wears, trip).filter((day) => isOpenDay(day, today)).length;
 }
 
 function listItemIds(day: TripDay | undefined): string[] {

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { StackHeader } from '../../components/headers';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { findById } from '../../domain/collections';
+import { listSuitableWeathers } from '../../domain/ideas/weather';
+import { updateItems } from '../../domain/items';
+import type { ClothingItem } from '../../domain/records';
+import { useAppData } from '../../hooks/useAppData';
+import { useCommit } from '../../hooks/useCommit';
+import type { ScreenProps } from '../../navigation/routes';
+import { IdeaPanel } from './IdeaPanel';
+
+export function StyleItemScreen({ navigation, route }: ScreenProps<'StyleItem'>): ReactElement {
+  const item = useAppData((data) => findById(data.items, route.params.itemId));
+  return (
+    <Screen header={<StackHeader title="Style this" onBack={navigation.goBack} />}>
+      {item ? (
+        <StyleItemBody item={item} />
+      ) : (
+        <EmptyState icon="shirt-outline" title="This item was deleted" />
+      )}
+    </Screen>
+  );
+}
+
+function StyleItemBody({ item }: { item: ClothingItem }): ReactElement {
+  const commit = useCommit();
+  const [chosenWeather, setChosenWeather] = useState(useAppData((data) => data.settings.weather));
+  const weatherOptions = listSuitableWeathers(item);
+
+  if (item.archive) {
+    return (
+      <EmptyState
+        icon="archive-outline"
+        title={`${item.name} is archived`}
+        message="Ideas use only the clothes in your wardrobe. Restore it to style it."
+      />
+    );
+  }
+  if (item.isInLaundry) {
+    return (
+      <EmptyState
+        icon="water-outline"
+        title={`${item.name} is in the laundry`}
+        message="Ideas use only what you can wear now."
+      >
+        <Button
+          label="Mark as clean"
+          onPress={() =>
+            void commit((data, context) =>
+              updateItems(data, [item.id], () => ({ isInLaundry: false }), context),
+            )
+          }
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <ScrollBody>
+      <IdeaPanel
+        key={item.id}
+        title={`With ${item.name}`}
+        weather={weatherOptions.includes(chosenWeather) ? chosenWeather : weatherOptions[0]}
+        weatherOptions={weatherOptions}
+        onWeatherChange={setChosenWeather}
+        anchorId={item.id}
+      />
+    </ScrollBody>
+  );
+}

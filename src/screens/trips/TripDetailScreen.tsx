@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { StackHeader } from '../../components/headers';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { findById } from '../../domain/collections';
+import { useAppData } from '../../hooks/useAppData';
+import type { ScreenProps } from '../../navigation/routes';
+import { GUTTER, MAX_CONTENT_WIDTH } from '../../theme/tokens';
+import { TripChecklist } from './TripChecklist';
+import { TripDays } from './TripDays';
+import { TripMenu } from './TripMenu';
+
+const VIEW_OPTIONS = [
+  { value: 'days', label: 'Days' },
+  { value: 'checklist', label: 'Checklist' },
+] as const;
+
+export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'>): ReactElement {
+  const { tripId } = route.params;
+  const trip = useAppData((data) => findById(data.trips, tripId));
+  const [view, setView] = useState<'days' | 'checklist'>('days');
+
+  // The trip is absent between its deletion and the end of the back transition.
+  if (!trip) {
+    return <Screen header={<StackHeader onBack={navigation.goBack} />}>{null}</Screen>;
+  }
+  return (
+    <Screen
+      header={
+        <StackHeader title={trip.name} onBack={navigation.goBack}>
+          <IconButton
+            icon="create-outline"
+            label="Edit"
+            onPress={() => navigation.navigate('TripEditor', { tripId })}
+          />
+          <TripMenu trip={trip} />
+        </StackHeader>
+      }
+    >
+      <ViewSwitch>
+        <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+      </ViewSwitch>
+      {view === 'days' ? <TripDays trip={trip} /> : <TripChecklist trip={trip} />}
+    </Screen>
+  );
+}
+
+const ViewSwitch = styled.View`
+  align-self: center;
+  width: 100%;
+  max-width: ${MAX_CONTENT_WIDTH}px;
+  padding: 0 ${GUTTER}px 8px;
+`;
