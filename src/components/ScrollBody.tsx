@@ -6,7 +6,7 @@ interface Props extends ScrollViewProps {
   ref?: Ref<ScrollViewInstance>;
 }
 
-const CONTENT_STYLE = {
+export const BODY_CONTENT_STYLE = {
   flexGrow: 1,
   alignSelf: 'center',
   width: '100%',
@@ -22,7 +22,7 @@ export function ScrollBody({ contentContainerStyle, ...props }: Props): ReactEle
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[CONTENT_STYLE, contentContainerStyle]}
+      contentContainerStyle={[BODY_CONTENT_STYLE, contentContainerStyle]}
       {...props}
     />
   );

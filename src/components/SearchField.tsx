@@ -11,6 +11,7 @@ interface Props {
   query: string;
   onChange: (query: string) => void;
   autoFocus?: boolean;
+  onFocusChange?: (isFocused: boolean) => void;
 }
 
 export function SearchField({
@@ -19,6 +20,7 @@ export function SearchField({
   query,
   onChange,
   autoFocus,
+  onFocusChange,
 }: Props): ReactElement {
   const { colours, scheme } = useTheme();
   return (
@@ -33,6 +35,8 @@ export function SearchField({
         value={query}
         onChangeText={onChange}
         autoFocus={autoFocus}
+        onFocus={() => onFocusChange?.(true)}
+        onBlur={() => onFocusChange?.(false)}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

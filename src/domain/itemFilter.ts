@@ -1,17 +1,21 @@
-import { matchColourName, type ColourName } from './colours';
+import { memoiseByIdentity } from './collections';
+import { COLOUR_NAMES, matchColourName, type ColourName } from './colours';
+import { listLabels, type ManagedLabelField } from './itemLabels';
 import { SEASON_LABELS } from './items';
-import type { ClothingItem, Season } from './records';
+import { SEASONS, type ClothingItem, type Season } from './records';
 import { getNameKey } from './text';
 
 /** One chip of the filter sheet. */
 export type ItemFilter =
   | { field: 'colour'; value: ColourName }
   | { field: 'season'; value: Season }
-  | { field: 'tags' | 'location'; value: string }
+  | { field: ManagedLabelField; value: string }
   | { field: 'favourite'; value: 'Favourites' }
   | { field: 'availability'; value: 'Ready to wear' | 'In the laundry' };
 
 type Predicate = (item: ClothingItem) => boolean;
+
+export const LAUNDRY_FILTER: ItemFilter = { field: 'availability', value: 'In the laundry' };
 
 export function getFilterLabel(filter: ItemFilter): string {
   return filter.field === 'season' ? SEASON_LABELS[filter.value] : filter.value;
@@ -67,3 +71,31 @@ export function filterItems(items: ClothingItem[], filters: readonly ItemFilter[
     return matches.filter(createPredicate(field, values));
   }, items);
 }
+
+interface FilterGroup {
+  title: string;
+  options: ItemFilter[];
+}
+
+/** Returns the filters on offer. Colours, tags and locations are those that `items` use. */
+export const listFilterGroups = memoiseByIdentity((items: ClothingItem[]): FilterGroup[] => {
+  const usedColours = new Set(items.map((item) => matchColourName(item.colour)));
+  const colours = COLOUR_NAMES.filter((name) => usedColours.has(name));
+  const listLabelFilters = (field: ManagedLabelField): ItemFilter[] =>
+    listLabels(items, field).map(({ name }) => ({ field, value: name }));
+  const groups: FilterGroup[] = [
+    {
+      title: 'Show only',
+      options: [
+        { field: 'favourite', value: 'Favourites' },
+        { field: 'availability', value: 'Ready to wear' },
+        LAUNDRY_FILTER,
+      ],
+    },
+    { title: 'Colour', options: colours.map((value) => ({ field: 'colour', value })) },
+    { title: 'Season', options: SEASONS.map((value) => ({ field: 'season', value })) },
+    { title: 'Tag', options: listLabelFilters('tags') },
+    { title: 'Location', options: listLabelFilters('location') },
+  ];
+  return groups.filter(({ options }) => options.length > 0);
+});

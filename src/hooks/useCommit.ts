@@ -6,7 +6,7 @@ import type { WriteResult } from '../store/types';
 import { useAppEnvironment } from './useServices';
 import { useToast } from './useToast';
 
-const WRITE_FAILURE_MESSAGE = "Couldn't save — free some space and try again";
+export const WRITE_FAILURE_MESSAGE = "Couldn't save — free some space and try again";
 
 /** The returned function shows the failure message, or `successMessage`, and returns `result.ok`. */
 export function useWriteFeedback(): (

@@ -23,6 +23,7 @@ const SCREEN_LOADERS: Record<LazyRouteName, () => ComponentType> = {
   StyleItem: () => require('../screens/today/StyleItemScreen').StyleItemScreen,
   TripEditor: () => require('../screens/trips/TripEditorScreen').TripEditorScreen,
   TripDetail: () => require('../screens/trips/TripDetailScreen').TripDetailScreen,
+  TripItems: () => require('../screens/trips/TripItemsScreen').TripItemsScreen,
   Categories: () => require('../screens/settings/CategoriesScreen').CategoriesScreen,
   Labels: () => require('../screens/settings/LabelsScreen').LabelsScreen,
   PairingRules: () => require('../screens/today/PairingRulesScreen').PairingRulesScreen,

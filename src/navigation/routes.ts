@@ -33,6 +33,7 @@ export type StackParamList = {
   StyleItem: { itemId: string };
   TripEditor: { tripId?: string } | undefined;
   TripDetail: { tripId: string };
+  TripItems: { tripId: string };
   Categories: undefined;
   Labels: { kind: 'occasions' | 'tags' | 'location' };
   PairingRules: undefined;

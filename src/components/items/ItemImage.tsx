@@ -15,12 +15,14 @@ interface Props {
   item: ItemAppearance;
   /** Loads the photo instead of its thumbnail. */
   isFullSize?: boolean;
+  /** Called when the photo has loaded or failed. */
+  onLoadEnd?: () => void;
 }
 
 const FILL_STYLE = { width: '100%', height: '100%' } as const;
 
 /** Fits the whole photo into its parent; without a readable photo, the category's icon. */
-export function ItemImage({ item, isFullSize = false }: Props): ReactElement {
+export function ItemImage({ item, isFullSize = false, onLoadEnd }: Props): ReactElement {
   const { resolveUri, categories } = use(ItemImageContext);
   const [failedPath, setFailedPath] = useState<string | null>(null);
   const photo = getDisplayedPhoto(item);
@@ -43,6 +45,7 @@ export function ItemImage({ item, isFullSize = false }: Props): ReactElement {
       contentFit="contain"
       cachePolicy="memory"
       style={FILL_STYLE}
+      onLoadEnd={onLoadEnd}
       onError={() => setFailedPath(path)}
     />
   );

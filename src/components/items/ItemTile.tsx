@@ -2,13 +2,12 @@ import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { getUnavailableLabel } from '../../domain/items';
 import type { ClothingItem, Layout } from '../../domain/records';
-import { getColour, RADIUS } from '../../theme/tokens';
 import { ColourDot } from '../ColourDot';
-import { Icon } from '../Icon';
 import { Fill, Row } from '../layout';
+import { CheckMark, SelectionOutline } from '../selectionMarks';
 import { Text } from '../Text';
 import { CardCaption, GridCaption, TILE_FRAMES } from '../tileFrames';
-import { ItemStatusIcons, StatusCircle, StatusCorner } from './ItemStatusIcons';
+import { ItemStatusIcons, StatusCorner } from './ItemStatusIcons';
 import { ItemThumbnail } from './ItemThumbnail';
 
 interface Props {
@@ -85,11 +84,7 @@ function PictureContent({ item, caption, isSelected, layout }: ContentProps): Re
   return (
     <>
       <ItemThumbnail item={item} isFullSize={layout === 'cards'}>
-        {isSelected && (
-          <SelectionOutline>
-            <CheckMark />
-          </SelectionOutline>
-        )}
+        {isSelected && <SelectionOutline />}
         {hasStatus && (
           <StatusCorner>
             <ItemStatusIcons item={item} />
@@ -130,28 +125,6 @@ function Caption({ item, caption }: ContentProps): ReactElement {
   );
 }
 
-function CheckMark(): ReactElement {
-  return (
-    <CheckCircle>
-      <Icon name="checkmark" size={15} colour="onPrimary" />
-    </CheckCircle>
-  );
-}
-
 const TrailingCaption = styled.View`
   max-width: 40%;
-`;
-
-const CheckCircle = styled(StatusCircle)`
-  background-color: ${getColour('primary')};
-`;
-
-const SelectionOutline = styled.View`
-  position: absolute;
-  width: 100%;
-  height: 100%;
-  align-items: flex-end;
-  padding: 4px;
-  border: 2px solid ${getColour('primary')};
-  border-radius: ${RADIUS.tile}px;
 `;

@@ -12,13 +12,15 @@ interface Props {
   /** The stored arrangement; empty for the automatic layout. */
   placements: readonly Placement[];
   isFullSize?: boolean;
+  /** Called once for each item that has a photo. */
+  onPhotoLoadEnd?: () => void;
 }
 
 /** Rounds the corners of a plain photo. */
-export const PLAIN_PHOTO_STYLE: ViewStyle = { borderRadius: 6, overflow: 'hidden' };
+const PLAIN_PHOTO_STYLE: ViewStyle = { borderRadius: 6, overflow: 'hidden' };
 
 /** Draws the items in percentages of a square parent, so it needs no measurement. */
-export function FlatLay({ items, placements, isFullSize }: Props): ReactElement {
+export function FlatLay({ items, placements, isFullSize, onPhotoLoadEnd }: Props): ReactElement {
   const { categories } = use(ItemImageContext);
   const pieces = items.map((item) => createPiece(categories, item));
   return (
@@ -28,7 +30,7 @@ export function FlatLay({ items, placements, isFullSize }: Props): ReactElement 
         return (
           // The layer index is the key, so that a recycled list cell reuses its views.
           <View key={layerIndex} style={getPieceStyle(pieces[index], placement)}>
-            <ItemImage item={items[index]} isFullSize={isFullSize} />
+            <ItemImage item={items[index]} isFullSize={isFullSize} onLoadEnd={onPhotoLoadEnd} />
           </View>
         );
       })}

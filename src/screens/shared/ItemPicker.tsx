@@ -6,7 +6,7 @@ import { ChipRow } from '../../components/ChipRow';
 import { IconButton } from '../../components/IconButton';
 import { ItemTile } from '../../components/items/ItemTile';
 import { Fill, Row } from '../../components/layout';
-import { SearchField } from '../../components/SearchField';
+import { SearchBar } from '../../components/SearchBar';
 import { Text } from '../../components/Text';
 import { TileList } from '../../components/TileList';
 import { groupItemsByCategory, sortCategories } from '../../domain/categories';
@@ -21,13 +21,19 @@ import { GUTTER } from '../../theme/tokens';
 interface Props {
   selectedIds: readonly string[];
   onToggle: (itemId: string) => void;
+  onSearchFocusChange?: (isFocused: boolean) => void;
 }
 
 /** Fills its parent with a swipeable page for each category, or with the results of a search. */
-export function ItemPicker({ selectedIds, onToggle }: Props): ReactElement {
+export function ItemPicker({ selectedIds, onToggle, onSearchFocusChange }: Props): ReactElement {
   const items = useAppData((data) => sortNewestFirst(data.items));
   const [query, setQuery] = useState<string | null>(null);
   const handleToggle = useStableCallback(onToggle);
+
+  function closeSearch(): void {
+    setQuery(null);
+    onSearchFocusChange?.(false);
+  }
 
   function renderItems(pageItems: ClothingItem[], emptyMessage: string): ReactElement {
     return pageItems.length === 0 ? (
@@ -61,9 +67,14 @@ export function ItemPicker({ selectedIds, onToggle }: Props): ReactElement {
   }
   return (
     <Fill>
-      <SearchBar>
-        <SearchField label="Search items" query={query} onChange={setQuery} autoFocus />
-        <IconButton icon="close" label="Close search" onPress={() => setQuery(null)} />
+      <SearchBar
+        label="Search items"
+        query={query}
+        onChange={setQuery}
+        autoFocus
+        onFocusChange={onSearchFocusChange}
+      >
+        <IconButton icon="close" label="Close search" onPress={closeSearch} />
       </SearchBar>
       {renderItems(searchItems(items, query), 'No matches')}
     </Fill>
@@ -155,10 +166,6 @@ function CategoryPages({
     </Fill>
   );
 }
-
-const SearchBar = styled(Row)`
-  padding: 0 ${GUTTER}px 2px;
-`;
 
 const ChipBar = styled(Row)`
   padding: 0 ${GUTTER}px 2px 0;

@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { StatusCircle, StatusCorner } from '../../components/items/ItemStatusIcons';
 import { Fill } from '../../components/layout';
 import { Collage } from '../../components/outfits/Collage';
+import { SelectionOutline } from '../../components/selectionMarks';
 import { Text } from '../../components/Text';
 import { CardCaption, GridCaption, TILE_FRAMES } from '../../components/tileFrames';
 import { findById, resolveIds } from '../../domain/collections';
@@ -19,6 +20,8 @@ import { useAppData } from '../../hooks/useAppData';
 interface Props {
   outfit: Outfit;
   layout?: Layout;
+  /** When set, the tile is one option of a set. For the grid layout. */
+  isSelected?: boolean;
   /** Pass a stable callback: the tile is memoised. */
   onPress: (outfitId: string) => void;
 }
@@ -26,6 +29,7 @@ interface Props {
 export const OutfitTile = memo(function OutfitTile({
   outfit,
   layout = 'grid',
+  isSelected,
   onPress,
 }: Props): ReactElement {
   const items = useAppData(useShallow((data) => resolveIds(data.items, outfit.itemIds)));
@@ -56,7 +60,9 @@ export const OutfitTile = memo(function OutfitTile({
   return (
     <Frame
       testID="outfit-tile"
+      role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={outfit.name}
+      aria-checked={isSelected}
       accessibilityHint={[incompleteLabel, occasionName, summary].filter(Boolean).join(', ')}
       onPress={() => onPress(outfit.id)}
     >
@@ -93,6 +99,7 @@ export const OutfitTile = memo(function OutfitTile({
       )}
       {layout === 'grid' && (
         <>
+          {isSelected && <SelectionOutline />}
           {favouriteIcon && <StatusCorner>{favouriteIcon}</StatusCorner>}
           <GridCaption>
             <Text variant="label" numberOfLines={1}>

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { ChipRow } from '../../components/ChipRow';
+import { ItemThumbnail } from '../../components/items/ItemThumbnail';
+import { Touchable } from '../../components/Touchable';
+import type { ClothingItem } from '../../domain/records';
+import { RADIUS } from '../../theme/tokens';
+
+interface Props {
+  items: ClothingItem[];
+  selectedId: string | null;
+  onSelect: (itemId: string) => void;
+}
+
+/** Selects a piece, also one that others cover on the canvas. */
+export function PieceStrip({ items, selectedId, onSelect }: Props): ReactElement {
+  return (
+    <Strip>
+      <ChipRow>
+        {items.map((item) => (
+          <Entry
+            key={item.id}
+            aria-label={`Select ${item.name}`}
+            onPress={() => onSelect(item.id)}
+            $isSelected={item.id === selectedId}
+          >
+            <ItemThumbnail item={item} size={46} />
+          </Entry>
+        ))}
+      </ChipRow>
+    </Strip>
+  );
+}
+
+const Strip = styled.View`
+  align-self: center;
+  max-width: 100%;
+  padding: 8px 0 10px;
+`;
+
+const Entry = styled(Touchable)<{ $isSelected: boolean }>`
+  border: 2px solid
+    ${({ theme, $isSelected }) => ($isSelected ? theme.colours.primary : 'transparent')};
+  border-radius: ${RADIUS.field + 2}px;
+`;

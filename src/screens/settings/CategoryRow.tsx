@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import Sortable from 'react-native-sortables';
+import styled from 'styled-components/native';
+import { CategoryIcon } from '../../components/CategoryIcon';
+import { Icon } from '../../components/Icon';
+import {
+  deleteCategory,
+  groupItemsByCategory,
+  validateCategoryDeletion,
+} from '../../domain/categories';
+import type { Category } from '../../domain/records';
+import { formatCount } from '../../domain/text';
+import { useAppData } from '../../hooks/useAppData';
+import { useCommit } from '../../hooks/useCommit';
+import { useConfirm, useDialog } from '../../hooks/useDialog';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { ManagedRow } from './ManagedRow';
+
+interface Props {
+  category: Category;
+  onEdit: () => void;
+  /** A `step` of -1 is up, and 1 is down. */
+  onMove: (step: 1 | -1) => void;
+}
+
+const MOVE_ACTIONS = [
+  { name: 'moveUp', label: 'Move up' },
+  { name: 'moveDown', label: 'Move down' },
+];
+
+export function CategoryRow({ category, onEdit, onMove }: Props): ReactElement {
+  const { id, name, icon } = category;
+  const itemCount = useAppData((data) => groupItemsByCategory(data.items).get(id)?.length ?? 0);
+  const refusal = useAppData((data) => validateCategoryDeletion(data, id));
+  const commit = useCommit();
+  const confirm = useConfirm();
+  const showDialog = useDialog();
+
+  async function handleDelete(): Promise<void> {
+    if (refusal) {
+      await showDialog({
+        title: `Can't delete “${name}”`,
+        message: refusal,
+        choices: [{ label: 'OK', variant: 'primary' }],
+      });
+    } else if (await confirm({ title: `Delete “${name}”?`, confirmLabel: 'Delete' })) {
+      await commit((data) => deleteCategory(data, id), 'Deleted');
+    }
+  }
+
+  return (
+    <ManagedRow
+      name={name}
+      usage={formatCount(itemCount, 'item')}
+      onEdit={onEdit}
+      onDelete={() => void handleDelete()}
+      leading={
+        <>
+          <Sortable.Handle>
+            <Grip
+              accessible
+              role="img"
+              aria-label={`Reorder ${name}`}
+              accessibilityActions={MOVE_ACTIONS}
+              onAccessibilityAction={({ nativeEvent }) =>
+                onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)
+              }
+            >
+              <Icon name="reorder-two-outline" size={22} colour="textMuted" />
+            </Grip>
+          </Sortable.Handle>
+          <CategoryIcon icon={icon} />
+        </>
+      }
+    />
+  );
+}
+
+const Grip = styled.View`
+  width: ${MIN_TOUCH_SIZE}px;
+  height: ${MIN_TOUCH_SIZE}px;
+  align-items: center;
+  justify-content: center;
+`;

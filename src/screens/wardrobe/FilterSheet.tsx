@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { ColourDot } from '../../components/ColourDot';
+import { Field } from '../../components/Field';
+import { Fill, Row } from '../../components/layout';
+import { Sheet } from '../../components/overlays/Sheet';
+import { getFilterLabel, hasFilter, listFilterGroups, toggleFilter } from '../../domain/itemFilter';
+import { ITEM_SORT_LABELS, sortNewestFirst } from '../../domain/itemSort';
+import { ITEM_SORTS } from '../../domain/records';
+import { formatCount } from '../../domain/text';
+import { useAppData } from '../../hooks/useAppData';
+import { useUpdateSettings } from '../../hooks/useCommit';
+import type { WardrobeQuery } from './useWardrobeQuery';
+
+interface Props {
+  query: WardrobeQuery;
+  onClose: () => void;
+}
+
+export function FilterSheet({ query, onClose }: Props): ReactElement {
+  const { filters, setFilters, results } = query;
+  const sort = useAppData((data) => data.settings.itemSort);
+  const groups = useAppData((data) => listFilterGroups(sortNewestFirst(data.items)));
+  const updateSettings = useUpdateSettings();
+  return (
+    <Sheet
+      title="Filter and sort"
+      onClose={onClose}
+      footer={
+        <Row>
+          <Button
+            label="Clear"
+            variant="secondary"
+            isDisabled={filters.length === 0}
+            onPress={() => setFilters([])}
+          />
+          <Fill>
+            <Button label={`Show ${formatCount(results.length, 'item')}`} onPress={onClose} />
+          </Fill>
+        </Row>
+      }
+    >
+      <Field label="Sort by">
+        <Row $wraps>
+          {ITEM_SORTS.map((option) => (
+            <Chip
+              key={option}
+              role="radio"
+              label={ITEM_SORT_LABELS[option]}
+              isSelected={option === sort}
+              onPress={() => updateSettings({ itemSort: option })}
+            />
+          ))}
+        </Row>
+      </Field>
+      {groups.map(({ title, options }) => (
+        <Field key={title} label={title}>
+          <Row $wraps>
+            {options.map((option) => (
+              <Chip
+                key={option.value}
+                role="checkbox"
+                label={getFilterLabel(option)}
+                leading={option.field === 'colour' && <ColourDot colour={option.value} size={14} />}
+                isSelected={hasFilter(filters, option)}
+                onPress={() => setFilters(toggleFilter(filters, option))}
+              />
+            ))}
+          </Row>
+        </Field>
+      ))}
+    </Sheet>
+  );
+}
