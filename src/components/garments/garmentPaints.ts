@@ -23,7 +23,9 @@ const MATERIALS = {
 
 /** Below this luma (0 to 255), seams are lighter than the fabric. */
 const DARK_FABRIC_LUMA = 70;
-const OUTLINE_WIDTH = 1.3;
+/** Above this luma, laces are darker than the fabric. */
+const PALE_FABRIC_LUMA = 210;
+const OUTLINE_WIDTH = 1.5;
 const SEAM_WIDTH = 1.1;
 
 function parseChannels(hexColour: string): number[] {
@@ -38,18 +40,19 @@ function mixColours(baseColour: string, addedColour: string, addedFraction: numb
   return `rgb(${channels.join(',')})`;
 }
 
-function isDarkColour(hexColour: string): boolean {
+function getLuma(hexColour: string): number {
   const [red, green, blue] = parseChannels(hexColour);
-  return 0.299 * red + 0.587 * green + 0.114 * blue < DARK_FABRIC_LUMA;
+  return 0.299 * red + 0.587 * green + 0.114 * blue;
 }
 
 /** Derives every paint from `colour`, a #RRGGBB value. Null selects an undyed fabric. */
 export function getGarmentPaints(colour: string | null): Record<PaintName, Paint> {
   const fabric = colour ?? MATERIALS.undyed;
-  const isDark = isDarkColour(fabric);
+  const isDark = getLuma(fabric) < DARK_FABRIC_LUMA;
+  const isPale = getLuma(fabric) > PALE_FABRIC_LUMA;
   const darken = (fraction: number): string => mixColours(fabric, MATERIALS.shade, fraction);
   const lighten = (fraction: number): string => mixColours(fabric, MATERIALS.highlight, fraction);
-  const outline = { stroke: isDark ? lighten(0.14) : darken(0.34), strokeWidth: OUTLINE_WIDTH };
+  const outline = { stroke: isDark ? lighten(0.14) : darken(0.4), strokeWidth: OUTLINE_WIDTH };
   const seam = {
     fill: 'none',
     stroke: isDark ? lighten(0.2) : darken(0.27),
@@ -66,7 +69,7 @@ export function getGarmentPaints(colour: string | null): Record<PaintName, Paint
     fringe: { fill: 'none', stroke: darken(0.16), strokeWidth: 2.4 },
     button: { ...outline, fill: lighten(isDark ? 0.4 : 0.6), strokeWidth: 0.8 },
     sole: { ...outline, fill: MATERIALS.rubber, stroke: MATERIALS.rubberOutline },
-    lace: { fill: 'none', stroke: isDark ? MATERIALS.rubber : darken(0.4), strokeWidth: 3 },
+    lace: { fill: 'none', stroke: isPale ? darken(0.3) : MATERIALS.rubber, strokeWidth: 3.2 },
     leather: { ...outline, fill: MATERIALS.leather, stroke: MATERIALS.leather },
     metal: { fill: MATERIALS.brass, stroke: MATERIALS.brassOutline, strokeWidth: 0.8 },
     wire: { fill: 'none', stroke: MATERIALS.brassOutline, strokeWidth: 3.2 },
