@@ -13,8 +13,10 @@ const port = String(values.port);
 console.log(`Browser preview:  http://localhost:${port}/preview/`);
 console.log(`With sample data: http://localhost:${port}/preview/?scenario=sample\n`);
 
+const nodeArguments = ['--require', require.resolve('./promiseWithResolvers.cjs')];
+const expoCliPath = require.resolve('expo/bin/cli');
 const expoArguments = ['start', '--go', '--port', port, ...process.argv.slice(2)];
-const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
+const expo = spawn(process.execPath, [...nodeArguments, expoCliPath, ...expoArguments], {
   stdio: 'inherit',
   env: {
     ...process.env,
