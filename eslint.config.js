@@ -37,8 +37,12 @@ module.exports = defineConfig([
     },
   },
   {
-    // React Navigation's `getComponent` loads a screen lazily with `require`.
-    files: ['src/navigation/**'],
+    // These files use `require` to evaluate a module on first use, not at launch.
+    files: [
+      'src/navigation/**',
+      'src/screens/outfits/OutfitsScreen.tsx',
+      'src/db/backup/lazyModules.ts',
+    ],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

@@ -9,13 +9,13 @@ type ItemRow = [
 ];
 
 const ITEM_ROWS: ItemRow[] = [
-  ['Oxford shirt', 'Shirts', 'Blue', { isFavourite: true, tags: ['Smart'] }],
+  ['Oxford shirt', 'Shirts', 'Blue', { tags: ['Smart'] }],
   ['Cable jumper', 'Knitwear', 'Rust', { isFavourite: true, notes: 'Wash cold and dry flat.' }],
-  ['Trench coat', 'Outerwear', 'Beige', { isFavourite: true, notes: 'Spare button in pocket.' }],
+  ['Trench coat', 'Outerwear', 'Beige', { notes: 'Spare button in pocket.' }],
   ['Straight jeans', 'Bottoms', 'Navy', { tags: ['Everyday'] }],
   ['Velvet dress', 'Dresses', 'Red', { seasons: COLD_SEASONS, tags: ['Vintage'] }],
   ['Weekend tee', 'Tops', 'Green'],
-  ['Chelsea boots', 'Boots', 'Brown', { isFavourite: true }],
+  ['Chelsea boots', 'Boots', 'Brown'],
   ['Pleated skirt', 'Skirts', 'Pink'],
   ['Wool scarf', 'Scarves', 'Mustard', { tags: ['Gift'] }],
   ['Court trainers', 'Shoes', 'White', { tags: ['Everyday'] }],
