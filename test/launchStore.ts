@@ -24,10 +24,10 @@ function createServices() {
 
 export type Device = ReturnType<typeof createServices>;
 
-/** Makes snapshot timers manual, and silences the log of injected failures. */
+/** Lets tests skip or cancel the snapshot delay, and silences the log of injected failures. */
 export function setUpStoreTests(): void {
   beforeEach(() => {
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    jest.useFakeTimers({ advanceTimers: 1, doNotFake: ['nextTick', 'queueMicrotask'] });
     jest.spyOn(console, 'warn').mockImplementation(() => {});
   });
   afterEach(() => {

@@ -1,6 +1,7 @@
 import { toBackupError } from '../db/backup/BackupError';
 import { createJob, type Job } from '../db/backup/createJob';
 import type { Manifest } from '../db/backup/format';
+import { loadStageBackup, loadWriteBackup } from '../db/backup/lazyModules';
 import type { StagedBackup } from '../db/backup/stageBackup';
 import { createQueue } from '../db/createQueue';
 import {
@@ -94,7 +95,7 @@ export function createBackupActions(dependencies: Dependencies): BackupActions {
         try {
           const job = createJob(options);
           await job.startStage('writing');
-          const { writeBackup } = await import('../db/backup/writeBackup');
+          const writeBackup = loadWriteBackup();
           const { data } = getState();
           const manifest = await writeBackup(document, { data, files, context, job });
           // The backup is complete even if its date cannot be stored.
@@ -118,7 +119,7 @@ export function createBackupActions(dependencies: Dependencies): BackupActions {
         try {
           const job = createJob(options);
           await job.startStage('checking');
-          const { stageBackup } = await import('../db/backup/stageBackup');
+          const stageBackup = loadStageBackup();
           const staged = await stageBackup(document, { files, context: createContext(), job });
           const contents = describeContents(staged.manifest, staged.data);
           if (!(await options.confirm(contents))) {
