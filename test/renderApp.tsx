@@ -3,6 +3,7 @@ import { BackHandler } from 'react-native';
 import { App } from '../src/App';
 import { serialiseData } from '../src/db/serialise';
 import type { AppData } from '../src/domain/appData';
+import { matchName } from './matchName';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 
 interface Options {
@@ -32,7 +33,7 @@ export async function renderApp({ data, services = createFakeServices() }: Optio
   const user = userEvent.setup();
 
   async function press(name: string | RegExp, role = 'button') {
-    await user.press(await screen.findByRole(role, { name }));
+    await user.press(await screen.findByRole(role, { name: matchName(name) }));
   }
 
   return {

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
+import { joinParts } from '../domain/text';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -15,7 +16,7 @@ interface Props {
   leading?: ReactNode;
   icon?: IconName;
   trailingIcon?: IconName;
-  /** Replaces `label` as the accessible name. */
+  /** Replaces the visible text as the accessible name, and must contain it. */
   accessibleName?: string;
 }
 
@@ -28,7 +29,7 @@ export function Chip({
   leading,
   icon,
   trailingIcon,
-  accessibleName = label,
+  accessibleName = joinParts([label, count?.toString()]),
 }: Props): ReactElement {
   const colour = isSelected ? 'onPrimary' : 'textPrimary';
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
+import { joinParts } from '../domain/text';
 import { getColour, RADIUS } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Fill } from './layout';
@@ -39,9 +40,8 @@ export function ListRow({
   return (
     <Container
       role={isOption ? 'radio' : 'button'}
-      aria-label={label}
+      aria-label={joinParts([label, detail, value])}
       aria-checked={isSelected}
-      accessibilityHint={detail ?? value}
       disabled={isDisabled}
       onPress={() => onPress()}
     >

@@ -54,3 +54,11 @@ export function trimToNull(text: string): string | null {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** Joins the `parts` that are present. The default separator suits an accessible name. */
+export function joinParts(
+  parts: readonly (string | number | false | null | undefined)[],
+  separator = ', ',
+): string {
+  return parts.filter(Boolean).join(separator);
+}

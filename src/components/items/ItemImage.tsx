@@ -39,7 +39,8 @@ export function ItemImage({ item, isFullSize = false, onLoadEnd }: Props): React
   return (
     <Image
       testID="item-photo"
-      alt=""
+      accessible={false}
+      accessibilityLabel=""
       source={{ uri: resolveUri(path) }}
       recyclingKey={path}
       contentFit="contain"

@@ -8,11 +8,7 @@ import { Icon } from '../Icon';
 export function ItemStatusIcons({ item }: { item: ClothingItem }): ReactElement {
   return (
     <>
-      {item.isFavourite && (
-        <StatusCircle>
-          <Icon name="heart" size={13} colour="accent" />
-        </StatusCircle>
-      )}
+      {item.isFavourite && <FavouriteMark />}
       {item.isInLaundry && !item.archive && (
         <StatusCircle>
           <Icon name="water" size={13} colour="primary" />
@@ -24,6 +20,14 @@ export function ItemStatusIcons({ item }: { item: ClothingItem }): ReactElement 
         </StatusCircle>
       )}
     </>
+  );
+}
+
+export function FavouriteMark(): ReactElement {
+  return (
+    <StatusCircle>
+      <Icon name="heart" size={13} colour="accent" />
+    </StatusCircle>
   );
 }
 

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { getUnavailableLabel } from '../../domain/items';
 import type { ClothingItem, Layout } from '../../domain/records';
+import { joinParts } from '../../domain/text';
 import { ColourDot } from '../ColourDot';
 import { Fill, Row } from '../layout';
 import { CheckMark, SelectionOutline } from '../selectionMarks';
@@ -33,18 +34,13 @@ export const ItemTile = memo(function ItemTile({
   onLongPress,
 }: Props): ReactElement {
   const Frame = TILE_FRAMES[layout];
-  const details = [
-    caption ?? item.colour,
-    item.isFavourite && 'Favourite',
-    getUnavailableLabel(item),
-  ];
+  const status = [item.isFavourite && 'Favourite', getUnavailableLabel(item)];
   return (
     <Frame
       testID="item-tile"
       role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-label={item.name}
+      aria-label={joinParts([item.name, caption ?? item.colour, ...status])}
       aria-checked={isSelected}
-      accessibilityHint={details.filter(Boolean).join(', ')}
       accessibilityActions={onLongPress && SELECT_ACTIONS}
       onAccessibilityAction={() => onLongPress?.(item.id)}
       onPress={() => onPress(item.id)}

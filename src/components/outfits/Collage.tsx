@@ -15,7 +15,7 @@ interface Props {
   size?: number;
 }
 
-const MAX_THUMBNAILS = 4;
+export const MAX_THUMBNAILS = 4;
 const QUADRANT_CENTRES = [0.275, 0.725];
 const QUADRANT_SIZE = 0.39;
 

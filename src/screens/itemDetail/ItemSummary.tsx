@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { findById } from '../../domain/collections';
 import { SEASON_LABELS } from '../../domain/items';
 import type { ClothingItem } from '../../domain/records';
+import { joinParts } from '../../domain/text';
 import { useAppData } from '../../hooks/useAppData';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -28,9 +29,7 @@ export function ItemSummary({ item }: { item: ClothingItem }): ReactElement {
         </Text>
         <Row $gap={6}>
           <ColourDot colour={item.colour} size={12} />
-          <Text colour="textMuted">
-            {[item.colour, categoryName, seasons].filter(Boolean).join(' · ')}
-          </Text>
+          <Text colour="textMuted">{joinParts([item.colour, categoryName, seasons], ' · ')}</Text>
         </Row>
       </Column>
       {item.archive ? (

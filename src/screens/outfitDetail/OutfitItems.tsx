@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { groupItemsByCategory, sortCategories } from '../../domain/categories';
 import { getUnavailableLabel } from '../../domain/items';
 import type { ClothingItem } from '../../domain/records';
+import { joinParts } from '../../domain/text';
 import { useAppData } from '../../hooks/useAppData';
 import { useOpenItem } from '../../hooks/useAppNavigation';
 
@@ -32,7 +33,7 @@ export function OutfitItems({ items }: { items: ClothingItem[] }): ReactElement 
                 <ListRow
                   key={item.id}
                   label={item.name}
-                  detail={[item.colour, getUnavailableLabel(item)].filter(Boolean).join(' · ')}
+                  detail={joinParts([item.colour, getUnavailableLabel(item)], ' · ')}
                   leading={<ItemThumbnail item={item} size={52} />}
                   onPress={() => openItem(item.id)}
                 />

@@ -40,8 +40,7 @@ export function DateField({
     <Field label={label} error={error}>
       <Row>
         <Box
-          aria-label={label}
-          accessibilityHint={text}
+          aria-label={`${label}, ${text}`}
           onPress={() => setIsPickerOpen(true)}
           $hasError={Boolean(error)}
         >

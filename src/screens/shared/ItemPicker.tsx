@@ -115,7 +115,7 @@ function CategoryPages({
 
   return (
     <Fill onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}>
-      <ChipBar $gap={0}>
+      <ChipBar $gap={6}>
         <Fill>
           <ChipRow ref={chipRowRef}>
             {categories.map((category, index) => (

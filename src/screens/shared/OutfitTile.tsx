@@ -2,18 +2,17 @@ import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { useShallow } from 'zustand/react/shallow';
 import { Badge } from '../../components/Badge';
-import { Icon } from '../../components/Icon';
-import { StatusCircle, StatusCorner } from '../../components/items/ItemStatusIcons';
-import { Fill } from '../../components/layout';
-import { Collage } from '../../components/outfits/Collage';
+import { FavouriteMark, StatusCorner } from '../../components/items/ItemStatusIcons';
+import { Fill, Row } from '../../components/layout';
+import { Collage, MAX_THUMBNAILS } from '../../components/outfits/Collage';
 import { SelectionOutline } from '../../components/selectionMarks';
 import { Text } from '../../components/Text';
 import { CardCaption, GridCaption, TILE_FRAMES } from '../../components/tileFrames';
 import { findById, resolveIds } from '../../domain/collections';
 import { isAvailable } from '../../domain/items';
 import { getOutfitBackground, isIncomplete } from '../../domain/outfits';
-import type { Layout, Outfit } from '../../domain/records';
-import { formatCount } from '../../domain/text';
+import type { ClothingItem, Layout, Outfit } from '../../domain/records';
+import { formatCount, joinParts } from '../../domain/text';
 import { indexWearDatesByOutfit } from '../../domain/wearHistory';
 import { useAppData } from '../../hooks/useAppData';
 
@@ -26,6 +25,28 @@ interface Props {
   onPress: (outfitId: string) => void;
 }
 
+interface CaptionProps {
+  outfit: Outfit;
+  layout: Layout;
+  summary: string;
+  incompleteLabel: string | false;
+  occasionName: string | undefined;
+}
+
+const ROW_COLLAGE_SIZE = 60;
+
+function summariseItems(items: ClothingItem[], wearCount: number | undefined): string {
+  const unavailableCount = items.filter((item) => !isAvailable(item)).length;
+  return joinParts(
+    [
+      formatCount(items.length, 'item'),
+      wearCount && `Worn ${formatCount(wearCount, 'time')}`,
+      unavailableCount && `${unavailableCount} unavailable`,
+    ],
+    ' · ',
+  );
+}
+
 export const OutfitTile = memo(function OutfitTile({
   outfit,
   layout = 'grid',
@@ -36,90 +57,94 @@ export const OutfitTile = memo(function OutfitTile({
   const occasionName = useAppData((data) => findById(data.occasions, outfit.occasionId)?.name);
   const wearCount = useAppData((data) => indexWearDatesByOutfit(data.wears).get(outfit.id)?.length);
   const incompleteLabel = useAppData((data) => isIncomplete(outfit, data.items) && 'Incomplete');
-  const unavailableCount = items.filter((item) => !isAvailable(item)).length;
-  const summary = [
-    formatCount(items.length, 'item'),
-    wearCount && `Worn ${formatCount(wearCount, 'time')}`,
-    unavailableCount && `${unavailableCount} unavailable`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-
+  const summary = summariseItems(items, wearCount);
+  const hiddenCount = items.length - MAX_THUMBNAILS;
   const Frame = TILE_FRAMES[layout];
-  const favouriteIcon = outfit.isFavourite && (
-    <StatusCircle>
-      <Icon name="heart" size={13} colour="accent" />
-    </StatusCircle>
-  );
-  const badges = (
-    <Badges>
-      {incompleteLabel && <Badge label={incompleteLabel} colour="warning" />}
-      {occasionName && <Badge label={occasionName} />}
-    </Badges>
-  );
   return (
     <Frame
       testID="outfit-tile"
       role={isSelected === undefined ? 'button' : 'radio'}
-      aria-label={outfit.name}
+      aria-label={joinParts([
+        outfit.name,
+        layout === 'cards' && summary,
+        incompleteLabel,
+        occasionName,
+        hiddenCount > 0 && `+${hiddenCount} more`,
+        outfit.isFavourite && 'Favourite',
+      ])}
       aria-checked={isSelected}
-      accessibilityHint={[incompleteLabel, occasionName, summary].filter(Boolean).join(', ')}
+      // Reversed, so that the name comes first in reading order and the collage first on screen.
+      style={{ flexDirection: layout === 'rows' ? 'row-reverse' : 'column-reverse' }}
       onPress={() => onPress(outfit.id)}
     >
+      <Caption {...{ outfit, layout, summary, incompleteLabel, occasionName }} />
       <Collage
         items={items}
         background={getOutfitBackground(outfit)}
         placements={outfit.placements}
-        size={layout === 'rows' ? 60 : undefined}
+        size={layout === 'rows' ? ROW_COLLAGE_SIZE : undefined}
       />
-      {layout === 'rows' && (
-        <>
-          <Fill>
-            <Text variant="bodyStrong" numberOfLines={1}>
-              {outfit.name}
-            </Text>
-          </Fill>
-          {favouriteIcon}
-          {badges}
-        </>
-      )}
-      {layout === 'cards' && (
-        <CardCaption>
-          <Fill>
-            <Text variant="section" numberOfLines={2}>
-              {outfit.name}
-            </Text>
-            <Text variant="detail" colour="textMuted">
-              {summary}
-            </Text>
-          </Fill>
-          {favouriteIcon}
-          {badges}
-        </CardCaption>
-      )}
-      {layout === 'grid' && (
-        <>
-          {isSelected && <SelectionOutline />}
-          {favouriteIcon && <StatusCorner>{favouriteIcon}</StatusCorner>}
-          <GridCaption>
-            <Text variant="label" numberOfLines={1}>
-              {outfit.name}
-            </Text>
-            <Text
-              variant="caption"
-              colour={incompleteLabel ? 'warning' : 'textMuted'}
-              numberOfLines={1}
-            >
-              {[incompleteLabel, occasionName].filter(Boolean).join(' · ')}
-            </Text>
-          </GridCaption>
-        </>
+      {isSelected && <SelectionOutline />}
+      {layout === 'grid' && outfit.isFavourite && (
+        <StatusCorner>
+          <FavouriteMark />
+        </StatusCorner>
       )}
     </Frame>
   );
 });
 
+function Caption({
+  outfit,
+  layout,
+  summary,
+  incompleteLabel,
+  occasionName,
+}: CaptionProps): ReactElement {
+  if (layout === 'grid') {
+    return (
+      <GridCaption>
+        <Text variant="label" numberOfLines={1}>
+          {outfit.name}
+        </Text>
+        <Text
+          variant="caption"
+          colour={incompleteLabel ? 'warning' : 'textMuted'}
+          numberOfLines={1}
+        >
+          {joinParts([incompleteLabel, occasionName], ' · ') || ' '}
+        </Text>
+      </GridCaption>
+    );
+  }
+  const isCard = layout === 'cards';
+  const Container = isCard ? CardCaption : RowCaption;
+  return (
+    <Container>
+      <Fill>
+        <Text variant={isCard ? 'section' : 'bodyStrong'} numberOfLines={isCard ? 2 : 1}>
+          {outfit.name}
+        </Text>
+        {isCard && (
+          <Text variant="detail" colour="textMuted">
+            {summary}
+          </Text>
+        )}
+      </Fill>
+      {outfit.isFavourite && <FavouriteMark />}
+      <Badges>
+        {incompleteLabel && <Badge label={incompleteLabel} colour="warning" />}
+        {occasionName && <Badge label={occasionName} />}
+      </Badges>
+    </Container>
+  );
+}
+
+const RowCaption = styled(Row)`
+  flex: 1;
+`;
+
 const Badges = styled.View`
   align-items: flex-end;
-  max-width: 45%;
+  max-width: 50%;
 `;

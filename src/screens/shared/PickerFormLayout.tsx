@@ -33,7 +33,7 @@ export function PickerFormLayout({ picker, isSearching, formRef, children }: Pro
       <FormPanel
         style={{
           display: showsForm ? 'flex' : 'none',
-          maxHeight: showsPicker ? '48%' : '100%',
+          maxHeight: showsPicker ? '52%' : '100%',
           paddingBottom: isShort ? 0 : insets.bottom,
         }}
       >

@@ -1,7 +1,7 @@
 import { getDeletionImpact } from '../../domain/deletionImpact';
 import { deleteItems } from '../../domain/items';
 import type { ClothingItem } from '../../domain/records';
-import { formatCount } from '../../domain/text';
+import { formatCount, joinParts } from '../../domain/text';
 import { useCommit } from '../../hooks/useCommit';
 import { useDialog } from '../../hooks/useDialog';
 import { useAppEnvironment } from '../../hooks/useServices';
@@ -30,7 +30,7 @@ export function useItemDeletion(): (items: ClothingItem[]) => Promise<DeletionOu
     ];
     const choice = await showDialog({
       title: isSingle ? `Delete “${items[0].name}”?` : `Delete ${items.length} items?`,
-      message: sentences.filter(Boolean).join(' '),
+      message: joinParts(sentences, ' '),
       choices: [DELETE_CHOICE, ...(offersArchive ? [ARCHIVE_CHOICE] : []), CANCEL_CHOICE],
     });
     if (choice === ARCHIVE_CHOICE.label) {
