@@ -88,7 +88,7 @@ test('entries and plans', async ({ page }) => {
   await press(page, /plans to confirm/);
   await captureScreen(page, 'calendar-due-sheet');
   await press(page, 'Close');
-  await press(page, 'Did you wear this?');
+  await press(page, /Did you wear this/);
   await captureScreen(page, 'calendar-day');
   await press(page, 'More actions');
   await captureScreen(page, 'calendar-entry-menu');
@@ -117,7 +117,7 @@ test('wear editor', async ({ page }) => {
 
 test('wear editor with a full disk', async ({ page }) => {
   await openCalendar(page, 'disk-full');
-  await press(page, 'What are you wearing?');
+  await press(page, /What are you wearing/);
   await page.getByRole('checkbox').first().click();
   await press(page, 'Save');
   await captureScreen(page, 'calendar-editor-write-failure');

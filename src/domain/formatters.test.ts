@@ -33,6 +33,12 @@ describe('formatPrice', () => {
   });
 });
 
+describe('formatNumber', () => {
+  it('groups digits as the language does', () => {
+    expect(createFormatters('de-DE', 'EUR').formatNumber(11_984)).toBe('11.984');
+  });
+});
+
 describe('formatDuration', () => {
   it.each([
     [1, '1 day'],

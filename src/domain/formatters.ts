@@ -33,12 +33,15 @@ export interface Formatters {
   formatTimestamp: (timestamp: string) => string;
   /** Formats hundredths, without a fraction when the amount is whole. */
   formatPrice: (hundredths: number) => string;
+  /** Formats a count with grouped digits. */
+  formatNumber: (value: number) => string;
 }
 
 /** Each `Intl` instance is created on first use and reused, because construction is slow. */
 export function createFormatters(languageTag: string, currency: string): Formatters {
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
   const priceFormats: Record<number, Intl.NumberFormat> = {};
+  let numberFormat: Intl.NumberFormat | undefined;
 
   function formatDate(date: string, style: DateStyle = 'full'): string {
     dateFormats[style] ??= new Intl.DateTimeFormat(languageTag, {
@@ -60,8 +63,14 @@ export function createFormatters(languageTag: string, currency: string): Formatt
     return priceFormats[digitCount].format(rounded / 100);
   }
 
+  function formatNumber(value: number): string {
+    numberFormat ??= new Intl.NumberFormat(languageTag);
+    return numberFormat.format(value);
+  }
+
   return {
     formatDate,
+    formatNumber,
     formatTimestamp: (timestamp) => formatDate(toLocalDate(new Date(timestamp))),
     formatPrice,
   };

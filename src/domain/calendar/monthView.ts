@@ -72,7 +72,9 @@ export function summariseWears(data: AppData, datePrefix: string): WearSummary {
 }
 
 export function buildMonthView(data: AppData, month: string, firstWeekday: number): MonthView {
-  const monthData = { ...data, wears: filterEntries(data.wears, month) };
+  const wears = filterEntries(data.wears, month);
+  const itemIds = new Set(listDistinctItemIds(wears));
+  const monthData = { ...data, wears, items: data.items.filter((item) => itemIds.has(item.id)) };
   const weeks = splitIntoWeeks(listMonthDates(month), firstWeekday).map((week) =>
     week.map((date) => (date === null ? null : buildCalendarDay(monthData, date))),
   );

@@ -25,8 +25,9 @@ export function MonthGrid({ weeks, today, onOpenDay }: Props): ReactElement {
   const isFirstRender = useIsFirstRender();
   // The second week of a month is always complete.
   const weekdayDates = weeks[1].flatMap((day) => day?.date ?? []);
+  const hasPlans = weeks.flat().some((day) => day?.status === 'planned');
   return (
-    <Column $gap={6}>
+    <Column $gap={6} style={{ paddingBottom: 4 }}>
       <Row $gap={0} aria-hidden>
         {weekdayDates.map((date) => (
           <Fill key={date}>
@@ -78,16 +79,14 @@ export function MonthGrid({ weeks, today, onOpenDay }: Props): ReactElement {
           ))}
         </View>
       ))}
-      <Legend aria-hidden $gap={6}>
-        <LegendTile $status="worn" />
-        <LegendText variant="caption" colour="textMuted">
-          Worn
-        </LegendText>
-        <LegendTile $status="planned" />
-        <LegendText variant="caption" colour="textMuted">
-          Planned
-        </LegendText>
-      </Legend>
+      {hasPlans && (
+        <Legend aria-hidden $gap={6}>
+          <LegendTile $status="planned" />
+          <Text variant="caption" colour="textMuted">
+            Planned
+          </Text>
+        </Legend>
+      )}
     </Column>
   );
 }
@@ -102,14 +101,10 @@ const TripBand = styled(Row)`
 
 const Legend = styled(Row)`
   justify-content: center;
-  padding: 6px 0 4px;
+  padding: 4px 0 0;
 `;
 
 const LegendTile = styled(DayTile)`
   width: 14px;
   border-radius: 4px;
-`;
-
-const LegendText = styled(Text)`
-  margin-right: 10px;
 `;

@@ -32,7 +32,7 @@ export function MonthPickerSheet({ month, onSelect, onClose }: Props): ReactElem
             <Chip
               role="radio"
               label={formatDate(getFirstDate(option), 'month')}
-              accessibleName={formatDate(getFirstDate(option), 'monthYear')}
+              accessibleName={formatDate(getFirstDate(option), 'monthYearShort')}
               isSelected={option === month}
               onPress={() => onSelect(option)}
             />

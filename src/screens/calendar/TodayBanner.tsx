@@ -42,9 +42,10 @@ export function TodayBanner({ today, onOpenDay }: Props): ReactElement {
   const plan = entries.find((entry) => entry.status === 'planned');
   const title = describeEntries(entries, outfits);
   const streakText = streakDayCount > 1 ? ` · ${streakDayCount}-day streak` : '';
+  const dateText = formatDate(today, 'weekdayShort') + streakText;
   return (
     <Banner
-      aria-label={title}
+      aria-label={`${dateText}. ${title}${isEmpty ? ' Log' : ''}`}
       accessibilityHint={isEmpty ? 'Logs an outfit for today' : "Opens today's entries"}
       onPress={() =>
         isEmpty ? navigation.navigate('WearEditor', { date: today }) : onOpenDay(today)
@@ -52,8 +53,7 @@ export function TodayBanner({ today, onOpenDay }: Props): ReactElement {
     >
       <Fill>
         <Text variant="detail" colour="onPrimary">
-          {formatDate(today, 'weekdayShort')}
-          {streakText}
+          {dateText}
         </Text>
         <Text variant="section" colour="onPrimary" numberOfLines={2} maxFontSizeMultiplier={1.6}>
           {title}

@@ -115,7 +115,13 @@ export function WearEditorScreen({ navigation, route }: ScreenProps<'WearEditor'
         </EmptyState>
       ) : (
         <PickerFormLayout picker={picker} isSearching={isSearching} formRef={formRef}>
-          <Field label={trayLabel.filter(Boolean).join(' · ')}>
+          <Field
+            label={
+              form.itemIds.length === 0
+                ? 'Nothing chosen yet'
+                : trayLabel.filter(Boolean).join(' · ')
+            }
+          >
             <ItemTray
               items={resolveIds(items, form.itemIds)}
               emptyMessage={`Tap what you ${isPlan ? 'will wear' : 'wore'}, or choose a saved outfit`}

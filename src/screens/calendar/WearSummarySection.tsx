@@ -3,6 +3,7 @@ import { FigureRow } from '../../components/FigureRow';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import type { WearSummary } from '../../domain/calendar/monthView';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useIsFirstRender } from '../../hooks/useIsFirstRender';
 import { useOpenItemList } from '../../hooks/useOpenItemList';
 import { ItemCountStrip } from './ItemCountStrip';
@@ -16,6 +17,7 @@ interface Props {
 
 export function WearSummarySection({ name, summary, emptyMessage }: Props): ReactElement | null {
   const openItemList = useOpenItemList();
+  const { formatNumber } = useFormatters();
   const isFirstRender = useIsFirstRender();
   const { dayCount, wearCount, itemCounts } = summary;
   if (dayCount === 0) {
@@ -36,7 +38,7 @@ export function WearSummarySection({ name, summary, emptyMessage }: Props): Reac
           figures={[
             { label: 'Days logged', value: String(dayCount), onPress },
             { label: 'Items worn', value: String(itemCounts.length), onPress },
-            { label: 'Wears', value: String(wearCount), onPress },
+            { label: 'Wears', value: formatNumber(wearCount), onPress },
           ]}
         />
       </Section>

@@ -38,7 +38,7 @@ export function YearGrid({ year, currentMonth, onOpenMonth }: Props): ReactEleme
           return (
             <MonthButton
               key={month}
-              aria-label={`${formatDate(firstDate, 'monthLong')}, ${formatCount(wornDayCount, 'day')} logged`}
+              aria-label={`${formatDate(firstDate, 'monthYearShort')}, ${formatCount(wornDayCount, 'day')} logged`}
               onPress={() => onOpenMonth(month)}
             >
               <Text
@@ -77,9 +77,9 @@ export function YearGrid({ year, currentMonth, onOpenMonth }: Props): ReactEleme
 }
 
 const MonthButton = styled(Touchable)`
-  width: 33.3%;
+  width: 25%;
   gap: 3px;
-  padding: 2px 8px 4px;
+  padding: 2px 5px 6px;
 `;
 
 const Legend = styled(Row)`

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
+import { Fill } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 
@@ -24,33 +25,36 @@ export function BarColumn(props: Props): ReactElement {
   const { colours } = useTheme();
   const height = Math.max(MIN_HEIGHT, fraction * MAX_HEIGHT);
   const isEmpty = fraction === 0;
-  const barColour = isHighlighted ? colours.accent : colours.primary;
   return (
-    <Container
-      as={isEmpty ? undefined : Touchable}
-      {...(isEmpty ? { role: 'img' } : { onPress })}
-      accessible
-      aria-label={accessibleName}
-    >
-      <ValueText
-        variant="caption"
-        colour="textMuted"
-        isCentred
-        numberOfLines={1}
-        allowFontScaling={false}
+    <Fill>
+      <Container
+        as={isEmpty ? undefined : Touchable}
+        {...(isEmpty ? { role: 'img' } : { onPress })}
+        accessible
+        aria-label={accessibleName}
       >
-        {valueText}
-      </ValueText>
-      <Svg aria-hidden width="100%" height={height}>
-        <Rect
-          x="16%"
-          width="68%"
-          height={height}
-          rx={Math.min(5, height / 2)}
-          fill={isEmpty ? colours.surfaceMuted : barColour}
-        />
-      </Svg>
+        <ValueText
+          variant="caption"
+          colour="textMuted"
+          isCentred
+          numberOfLines={1}
+          allowFontScaling={false}
+        >
+          {valueText}
+        </ValueText>
+        <Svg aria-hidden width="100%" height={height}>
+          <Rect
+            x="16%"
+            width="68%"
+            height={height}
+            rx={Math.min(5, height / 2)}
+            fill={isEmpty ? colours.outline : colours.primary}
+            fillOpacity={isHighlighted ? 1 : 0.72}
+          />
+        </Svg>
+      </Container>
       <Text
+        aria-hidden
         variant="caption"
         colour="textMuted"
         isCentred
@@ -59,16 +63,16 @@ export function BarColumn(props: Props): ReactElement {
       >
         {axisLabel}
       </Text>
-    </Container>
+    </Fill>
   );
 }
 
 const Container = styled.View`
-  flex: 1;
   align-items: center;
   justify-content: flex-end;
   gap: 4px;
-  min-height: ${MAX_HEIGHT + 44}px;
+  min-height: ${MAX_HEIGHT + 26}px;
+  padding-bottom: 4px;
 `;
 
 /** Wider than its column, so that a long value is not truncated. */

@@ -32,7 +32,7 @@ export function BarRow({
 }: Props): ReactElement {
   const { colours } = useTheme();
   return (
-    <Container aria-label={[label, valueText, detail].filter(Boolean).join(', ')} onPress={onPress}>
+    <Container aria-label={[label, detail, valueText].filter(Boolean).join(', ')} onPress={onPress}>
       <Row>
         <Fill>
           <Text variant="control" numberOfLines={2}>

@@ -8,7 +8,6 @@ import { Touchable } from '../../components/Touchable';
 import { IDLE_DAY_COUNT, type IdleItems } from '../../domain/insights/idleItems';
 import type { CurrentSeasons } from '../../domain/insights/seasons';
 import type { ClothingItem } from '../../domain/records';
-import { formatCount } from '../../domain/text';
 import { useOpenItemList } from '../../hooks/useOpenItemList';
 import { InsightCard } from './InsightCard';
 
@@ -16,7 +15,7 @@ const THUMBNAIL_COUNT = 5;
 
 function describeSeasons({ seasons, source }: CurrentSeasons): string {
   const reason = source === 'weather' ? 'the weather chosen in Today' : 'what you wore lately';
-  return `In season only: ${seasons.join(' and ')}, going by ${reason}`;
+  return `Clothes for ${seasons.join(' and ')}, going by ${reason}.`;
 }
 
 export function IdleItemsCard({ idleItems }: { idleItems: IdleItems }): ReactElement {
@@ -26,7 +25,7 @@ export function IdleItemsCard({ idleItems }: { idleItems: IdleItems }): ReactEle
         title={`Not worn for ${IDLE_DAY_COUNT} days`}
         items={idleItems.notWornLately}
         detail={describeSeasons(idleItems.currentSeasons)}
-        emptyDetail="Nothing in season. Keep logging wears, and forgotten items will show here."
+        emptyDetail="None so far. As you log wears, forgotten items will show here."
       />
       <Divider />
       <IdleGroup
@@ -54,7 +53,7 @@ interface IdleGroupProps {
 function IdleGroup({ title, items, detail, emptyDetail }: IdleGroupProps): ReactElement {
   const openItemList = useOpenItemList();
   const isEmpty = items.length === 0;
-  const detailText = isEmpty ? emptyDetail : detail;
+  const detailText = [detail, isEmpty && emptyDetail].filter(Boolean).join(' ');
   const heading = (
     <Fill>
       <Text variant="bodyStrong">{title}</Text>
@@ -75,8 +74,7 @@ function IdleGroup({ title, items, detail, emptyDetail }: IdleGroupProps): React
   }
   return (
     <Group
-      aria-label={`${title}, ${formatCount(items.length, 'item')}`}
-      accessibilityHint={detail}
+      aria-label={[title, detail, items.length].filter(Boolean).join(', ')}
       onPress={() => openItemList(title, items)}
     >
       <Row>

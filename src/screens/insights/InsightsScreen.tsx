@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -28,13 +29,15 @@ const PERIOD_LABELS: Record<Period, string> = {
   allTime: 'All time',
 };
 const PERIOD_OPTIONS = PERIODS.map((value) => ({ value, label: PERIOD_LABELS[value] }));
-const CONTENT_STYLE = { gap: 12 };
 
 export function InsightsScreen({ navigation }: ScreenProps<'Insights'>): ReactElement {
   const hasItems = useAppData((data) => data.items.length > 0);
   const [period, setPeriod] = useState<Period>('twelveMonths');
   return (
-    <Screen header={<StackHeader title="Insights" onBack={() => navigation.goBack()} />}>
+    <Screen
+      omitsBottomInset
+      header={<StackHeader title="Insights" onBack={() => navigation.goBack()} />}
+    >
       {hasItems ? (
         <>
           <PeriodBar>
@@ -63,12 +66,13 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>): ReactEl
 function InsightCards({ period }: { period: Period }): ReactElement {
   const data = useAppData((current) => current);
   const today = useToday();
+  const insets = useSafeAreaInsets();
   const isFirstRender = useIsFirstRender();
-  const { formatPrice } = useFormatters();
+  const { formatNumber, formatPrice } = useFormatters();
   const insights = useMemo(() => computeInsights(data, period, today), [data, period, today]);
   const { spending, rankings } = insights;
   return (
-    <ScrollBody contentContainerStyle={CONTENT_STYLE}>
+    <ScrollBody contentContainerStyle={{ gap: 12, paddingBottom: insets.bottom + GUTTER }}>
       <OverviewCard insights={insights} />
       <TimelineCard
         key={`wears-${period}`}
@@ -77,7 +81,7 @@ function InsightCards({ period }: { period: Period }): ReactElement {
         listTitle="Worn"
         period={period}
         bars={insights.wearBars}
-        formatValue={String}
+        formatValue={formatNumber}
         emptyHint="Log outfits in the Calendar, on the Outfits tab, to see your wears over time."
       />
       {!isFirstRender && (

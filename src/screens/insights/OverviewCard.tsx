@@ -20,7 +20,7 @@ const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 
 export function OverviewCard({ insights }: { insights: Insights }): ReactElement {
   const { items, wornItems, unwornItems, value } = insights;
-  const { formatPrice } = useFormatters();
+  const { formatNumber, formatPrice } = useFormatters();
   const openItemList = useOpenItemList();
   const openWornItems = (): void => openItemList('Worn', wornItems);
   const wornShare = items.length === 0 ? 0 : wornItems.length / items.length;
@@ -30,7 +30,7 @@ export function OverviewCard({ insights }: { insights: Insights }): ReactElement
         figures={[
           {
             label: items.length === 1 ? 'Item' : 'Items',
-            value: String(items.length),
+            value: formatNumber(items.length),
             onPress: () => openItemList('All items', items),
           },
           value.total === null
@@ -51,11 +51,11 @@ export function OverviewCard({ insights }: { insights: Insights }): ReactElement
         <Row $gap={20}>
           <ShareRing share={wornShare} onPress={openWornItems} />
           <Fill>
-            <ListRow label="Worn" value={String(wornItems.length)} onPress={openWornItems} />
+            <ListRow label="Worn" value={formatNumber(wornItems.length)} onPress={openWornItems} />
             <Divider />
             <ListRow
               label="Not worn"
-              value={String(unwornItems.length)}
+              value={formatNumber(unwornItems.length)}
               onPress={() => openItemList('Not worn', unwornItems)}
             />
           </Fill>
@@ -81,7 +81,11 @@ function ShareRing({ share, onPress }: { share: number; onPress: () => void }): 
     fill: 'none',
   };
   return (
-    <Ring aria-label={`${percentage}% of your wardrobe worn`} onPress={onPress}>
+    <Ring
+      aria-label={`${percentage}% worn`}
+      accessibilityHint="The share of your wardrobe"
+      onPress={onPress}
+    >
       <View aria-hidden style={[StyleSheet.absoluteFill, { transform: [{ rotate: '-90deg' }] }]}>
         <Svg width={RING_SIZE} height={RING_SIZE}>
           <Circle {...circle} stroke={colours.surfaceMuted} />

@@ -115,7 +115,7 @@ export function TimelineCard(props: Props): ReactElement {
               {pageBars.map((bar) => (
                 <BarColumn
                   key={bar.startDate}
-                  accessibleName={`${formatInterval(bar)}, ${formatValue(bar.value)}`}
+                  accessibleName={`${formatValue(bar.value)}, ${formatInterval(bar)}`}
                   axisLabel={formatDate(bar.startDate, isShort ? 'dayMonth' : 'monthInitial')}
                   valueText={
                     bar.value > 0 && (labelsEveryBar || bar === peakBar)
