@@ -3,16 +3,9 @@ import type { AppData } from '../../src/domain/appData';
 import { deleteItems } from '../../src/domain/items';
 import { buildData, buildItem, buildWear } from '../../test/builders';
 import { buildSampleData, captureScreen, openPreview, TODAY } from '../harness';
+import { press } from '../harness/actions';
 
 const LONG_NAME = 'Hand-knitted Fair Isle jumper from the market in Lerwick XXL';
-
-async function press(
-  page: Page,
-  name: string | RegExp,
-  role: 'button' | 'radio' | 'checkbox' = 'button',
-): Promise<void> {
-  await page.getByRole(role, { name, exact: true }).first().click();
-}
 
 async function openTab(page: Page, name: string): Promise<void> {
   await page.getByLabel(name, { exact: true }).click();
@@ -32,19 +25,24 @@ test('idea', async ({ page }) => {
   await openToday(page, 'sample');
   await captureScreen(page, 'today-idea');
   await press(page, 'Cold', 'radio');
-  await press(page, /^Lock /, 'checkbox');
+  await page
+    .getByRole('checkbox', { name: /^Lock / })
+    .first()
+    .click();
   await press(page, 'Any occasion');
   await captureScreen(page, 'today-occasions');
   await press(page, 'Work', 'radio');
   await captureScreen(page, 'today-locked');
-  await press(page, /^Swap /);
+  await page
+    .getByRole('button', { name: /^Swap / })
+    .last()
+    .click();
   await captureScreen(page, 'today-swap');
   await press(page, 'Close');
   await press(page, 'Don’t pair these');
   await captureScreen(page, 'today-pairs');
   await page.getByRole('dialog').getByRole('button', { name: / and / }).first().click();
   await press(page, 'Warm', 'radio');
-  await page.getByText('Recently worn').scrollIntoViewIfNeeded();
   await page
     .getByRole('button', { name: /^Yesterday|days ago/ })
     .first()

@@ -1,16 +1,9 @@
 import { test, type Page } from '@playwright/test';
 import { buildData, buildItem, buildTrip } from '../../test/builders';
 import { buildSampleData, captureScreen, openPreview } from '../harness';
+import { press } from '../harness/actions';
 
 const LONG_NAME = 'Walking the whole of the West Highland Way with the cousins';
-
-async function press(
-  page: Page,
-  name: string | RegExp,
-  role: 'button' | 'radio' | 'checkbox' = 'button',
-): Promise<void> {
-  await page.getByRole(role, { name, exact: true }).first().click();
-}
 
 async function openTrips(page: Page, source: Parameters<typeof openPreview>[1]): Promise<void> {
   await openPreview(page, source);

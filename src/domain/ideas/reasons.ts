@@ -1,4 +1,5 @@
 /** Explains an idea with the scoring terms that contributed most to it. */
+import type { ColourName } from '../colours';
 import { formatDuration } from '../formatters';
 import type { Weather } from '../records';
 import { formatCount } from '../text';
@@ -8,6 +9,7 @@ import { getColourValue, getRecencyValue, WEIGHTS, type Piece, type Scorer } fro
 const MAX_SENTENCE_COUNT = 2;
 const FREQUENT_WEAR_COUNT = 3;
 const MIN_NOTABLE_DAYS = 14;
+const COOL_COLOURS: ColourName[] = ['Blue', 'Green', 'Teal'];
 
 interface Reason {
   /** The weighted value of the term for the piece or pair that `text` names. */
@@ -47,8 +49,10 @@ function explainColour(first: Piece, second: Piece): Reason | null {
     ? [second.colour, first.colour]
     : [first.colour, second.colour];
   switch (getHarmony(accent, base)) {
-    case 'accent':
-      return { contribution, text: `${accent} stands out against ${base.toLowerCase()}.` };
+    case 'accent': {
+      const verb = COOL_COLOURS.includes(accent) ? 'sits well with' : 'stands out against';
+      return { contribution, text: `${accent} ${verb} ${base.toLowerCase()}.` };
+    }
     case 'complement':
       return { contribution, text: `${accent} and ${base.toLowerCase()} set each other off.` };
     case 'neutral':
@@ -74,8 +78,11 @@ function explainOccasion(pieces: readonly Piece[], occasionName: string): Reason
   if (matches.length === 0) {
     return null;
   }
-  const subject = matches.length === pieces.length ? 'all of these' : matches[0].item.name;
-  return { contribution: WEIGHTS.occasion, text: `You choose ${subject} for ${occasionName}.` };
+  const text =
+    matches.length === pieces.length
+      ? `Every piece is one you wear for ${occasionName}.`
+      : `${matches[0].item.name} is one of your ${occasionName} pieces.`;
+  return { contribution: WEIGHTS.occasion, text };
 }
 
 function sortReasons(reasons: (Reason | null)[]): Reason[] {

@@ -9,6 +9,7 @@ import { toDayNumber } from '../dates';
 import { GARMENTS, type GarmentRole } from '../garments';
 import type { ClothingItem, Weather } from '../records';
 import { getHarmony, HARMONY_VALUES } from './colourHarmony';
+import { hasFormalityClash } from './formality';
 import { createHistory, createOccasionMatcher, type History } from './history';
 import { isPairBlocked } from './pairingRules';
 import { isNameUnsuitable } from './weather';
@@ -18,6 +19,8 @@ export const WEIGHTS = {
   pairing: 1.2,
   /** Pair term: the harmony of two colours. */
   colour: 1.2,
+  /** Pair term: a penalty for a smart name with a sporty one, unless the user pairs them. */
+  formality: 4,
   /** Piece term: the piece is used for the chosen occasion. */
   occasion: 4,
   /** Piece term: the time since the piece was last worn. */
@@ -28,6 +31,10 @@ export const WEIGHTS = {
   rotation: 1,
 };
 
+/** A saved outfit counts as this many wears. */
+const SAVED_OUTFIT_WEARS = 3;
+/** The number of wears at which the pairing value reaches half of its maximum. */
+const HALF_PAIRING_WEARS = 3;
 const FULL_RECENCY_DAYS = 42;
 const RECENT_WEAR_PENALTY = 3;
 const NEVER_WORN_VALUE = 0.6;
@@ -117,14 +124,17 @@ export function createScorer(data: AppData, conditions: Conditions): Scorer {
 
   function getPairingValue(first: Piece, second: Piece): number {
     const count = history.getPairCounts(first.item.id).get(second.item.id);
-    const total = count ? count.outfitCount + count.wearCount : 0;
-    return total / (total + 1);
+    const total = count ? SAVED_OUTFIT_WEARS * count.outfitCount + count.wearCount : 0;
+    return total / (total + HALF_PAIRING_WEARS);
   }
 
   function scorePair(first: Piece, second: Piece): number {
+    const pairingValue = getPairingValue(first, second);
+    const isMismatched = pairingValue === 0 && hasFormalityClash(first.item, second.item);
     return (
-      WEIGHTS.pairing * getPairingValue(first, second) +
-      WEIGHTS.colour * getColourValue(first, second)
+      WEIGHTS.pairing * pairingValue +
+      WEIGHTS.colour * getColourValue(first, second) +
+      WEIGHTS.formality * (isMismatched ? -1 : 0)
     );
   }
 

@@ -192,6 +192,27 @@ describe('ranking', () => {
     expect(measureFrequency(buildData({ items }), 'Skirt')).toBe(0);
   });
 
+  it('avoids a smart piece with a sporty one', () => {
+    const items = [
+      tee,
+      buildGarment('Joggers', 'bottoms'),
+      loafers,
+      buildGarment('Trainers', 'shoes'),
+    ];
+    expect(measureFrequency(buildData({ items }), 'Loafers')).toBe(0);
+  });
+
+  it('accepts a smart piece with a sporty one that a saved outfit pairs', () => {
+    const items = [
+      tee,
+      buildGarment('Joggers', 'bottoms'),
+      loafers,
+      buildGarment('Trainers', 'shoes'),
+    ];
+    const outfits = [buildOutfit({ itemIds: ['Tee', 'Joggers', 'Loafers'] })];
+    expect(measureFrequency(buildData({ items, outfits }), 'Loafers')).toBeGreaterThan(90);
+  });
+
   it('avoids a piece that was worn yesterday', () => {
     const wears = [buildWear({ date: addDays(TODAY, -1), itemIds: ['Tee'] })];
     expect(measureFrequency(buildData({ items: [tee, shirt, jeans], wears }), 'Tee')).toBe(0);
@@ -304,7 +325,7 @@ describe('reasons', () => {
       buildOutfit({ itemIds: ['Tee', 'Jeans'], occasionId: 'work', createdAt: EARLIER }),
     ];
     expect(getReason({ occasions, outfits }, { occasionId: 'work' })).toBe(
-      'You choose all of these for Work. You pair Tee with Jeans in 1 saved outfit.',
+      'Every piece is one you wear for Work. You pair Tee with Jeans in 1 saved outfit.',
     );
   });
 

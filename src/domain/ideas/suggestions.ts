@@ -16,7 +16,6 @@ import {
 import { explainIdea } from './reasons';
 import {
   createScorer,
-  getColourValue,
   rankAdditions,
   scoreOutfit,
   type Conditions,
@@ -118,7 +117,7 @@ function findBestOutfit(search: Search, fixedPieceSets: Piece[][]): Piece[] | un
   return undefined;
 }
 
-/** Adds outerwear that has no penalty and no colour clash, if `pool` has any. */
+/** Adds outerwear that has no penalty and no clash, if `pool` has any. */
 function addOptionalOuterwear(scorer: Scorer, pool: Pool, outfit: Piece[]): Piece[] {
   if (outfit.some(({ role }) => role === 'outerwear')) {
     return outfit;
@@ -131,7 +130,7 @@ function addOptionalOuterwear(scorer: Scorer, pool: Pool, outfit: Piece[]): Piec
       (piece) =>
         piece.score > 0 &&
         suitsAnySeason(piece.item, seasons) &&
-        outfit.every((other) => getColourValue(piece, other) >= 0),
+        outfit.every((other) => scorer.scorePair(other, piece) >= 0),
     );
   return [...outfit, ...rankAdditions(scorer, outfit, candidates).slice(0, 1)];
 }

@@ -56,6 +56,11 @@ export function IdeaTiles({
       <Tile key={item.id}>
         <SwapTarget aria-label={`Swap ${item.name}`} onPress={() => onPressItem(item.id)}>
           {picture}
+          {!isLocked && (
+            <SwapMark $isFilled={false}>
+              <Icon name="swap-horizontal" size={15} colour="textMuted" />
+            </SwapMark>
+          )}
         </SwapTarget>
         <LockTarget
           role="checkbox"
@@ -146,4 +151,10 @@ const Mark = styled.View<{ $isFilled: boolean }>`
   justify-content: center;
   border-radius: ${RADIUS.full}px;
   background-color: ${({ theme, $isFilled }) => theme.colours[$isFilled ? 'primary' : 'surface']};
+`;
+
+const SwapMark = styled(Mark)`
+  position: absolute;
+  right: 7px;
+  bottom: 7px;
 `;

@@ -11,17 +11,17 @@ import type { ClothingItem } from '../../domain/records';
 import { useAppData } from '../../hooks/useAppData';
 import { useCommit } from '../../hooks/useCommit';
 import type { ScreenProps } from '../../navigation/routes';
+import { DeletedRecordScreen } from '../shared/DeletedRecordScreen';
 import { IdeaPanel } from './IdeaPanel';
 
 export function StyleItemScreen({ navigation, route }: ScreenProps<'StyleItem'>): ReactElement {
   const item = useAppData((data) => findById(data.items, route.params.itemId));
+  if (!item) {
+    return <DeletedRecordScreen />;
+  }
   return (
     <Screen header={<StackHeader title="Style this" onBack={navigation.goBack} />}>
-      {item ? (
-        <StyleItemBody item={item} />
-      ) : (
-        <EmptyState icon="shirt-outline" title="This item was deleted" />
-      )}
+      <StyleItemBody item={item} />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getUnavailableLabel } from '../../domain/items';
 import type { ClothingItem } from '../../domain/records';
+import { joinParts } from '../../domain/text';
 import { useServices } from '../../hooks/useServices';
 
 interface Props {
@@ -35,9 +36,8 @@ export function ChecklistRow({
     <Row $gap={0}>
       <Checkbox
         role="checkbox"
-        aria-label={label}
+        aria-label={joinParts([label, warning ?? detail])}
         aria-checked={isPacked}
-        accessibilityHint={warning ?? detail ?? undefined}
         onPress={() => {
           playHaptic();
           onToggle();

@@ -8,6 +8,7 @@ import { countDaysBetween } from '../../domain/dates';
 import { formatDuration } from '../../domain/formatters';
 import { WEATHER_LABELS } from '../../domain/ideas/weather';
 import type { Trip } from '../../domain/records';
+import { joinParts } from '../../domain/text';
 import {
   formatPackingProgress,
   formatTripSummary,
@@ -18,7 +19,7 @@ import { useAppData } from '../../hooks/useAppData';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatTripDates } from './formatTripDates';
-import { ThumbnailRow } from './ThumbnailRow';
+import { formatHiddenCount, ThumbnailRow } from './ThumbnailRow';
 
 function formatCountdown({ startDate }: Trip, today: string): string {
   const dayCount = countDaysBetween(today, startDate);
@@ -31,16 +32,23 @@ function formatCountdown({ startDate }: Trip, today: string): string {
 export function TripCard({ trip, today }: { trip: Trip; today: string }): ReactElement {
   const navigation = useAppNavigation();
   const data = useAppData((appData) => appData);
-  const dates = formatTripDates(useFormatters(), trip);
+  const details = `${formatTripDates(useFormatters(), trip)} · ${WEATHER_LABELS[trip.weather]}`;
   const items = listTripItems(data, trip);
   const summary = formatTripSummary(data, trip);
   const progress = getPackingProgress(data, trip);
   const isPast = trip.endDate < today;
-  const showsProgress = !isPast && progress.totalCount > 0;
+  const countdown = !isPast && formatCountdown(trip, today);
+  const progressLabel = !isPast && progress.totalCount > 0 && formatPackingProgress(progress);
   return (
     <Touchable
-      aria-label={trip.name}
-      accessibilityHint={`${dates}, ${summary}, ${formatPackingProgress(progress)}`}
+      aria-label={joinParts([
+        trip.name,
+        details,
+        countdown,
+        formatHiddenCount(items),
+        summary,
+        progressLabel,
+      ])}
       onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
     >
       <Card>
@@ -50,22 +58,22 @@ export function TripCard({ trip, today }: { trip: Trip; today: string }): ReactE
               {trip.name}
             </Text>
             <Text variant="detail" colour="textMuted">
-              {dates} · {WEATHER_LABELS[trip.weather]}
+              {details}
             </Text>
           </Fill>
-          {!isPast && <Badge label={formatCountdown(trip, today)} />}
+          {countdown && <Badge label={countdown} />}
         </Row>
         {items.length > 0 && <ThumbnailRow items={items} />}
         <Column aria-hidden>
           <Row $wraps style={{ justifyContent: 'space-between' }}>
             <Text variant="control">{summary}</Text>
-            {showsProgress && (
+            {progressLabel && (
               <Text variant="detail" colour="textMuted">
-                {formatPackingProgress(progress)}
+                {progressLabel}
               </Text>
             )}
           </Row>
-          {showsProgress && (
+          {progressLabel && (
             <ProgressBar label="Packed" fraction={progress.packedCount / progress.totalCount} />
           )}
         </Column>

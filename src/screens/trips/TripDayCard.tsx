@@ -7,10 +7,11 @@ import { Touchable } from '../../components/Touchable';
 import { findById, resolveIds } from '../../domain/collections';
 import { getUnavailableLabel, isAvailable } from '../../domain/items';
 import type { WearEntry } from '../../domain/records';
+import { joinParts } from '../../domain/text';
 import { useAppData } from '../../hooks/useAppData';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
-import { ThumbnailRow } from './ThumbnailRow';
+import { formatHiddenCount, ThumbnailRow } from './ThumbnailRow';
 
 interface Props {
   tripId: string;
@@ -31,14 +32,21 @@ export function TripDayCard({ tripId, date, dayNumber, entry }: Props): ReactEle
   const outfitName = useAppData((data) => findById(data.outfits, entry?.outfitId)?.name);
   const unavailableItems = items.filter((item) => !isAvailable(item));
   const dateLabel = formatDate(date, 'weekdayShort');
-  const details = [`Day ${dayNumber}`, entry ? outfitName : 'No outfit yet'];
+  const details = joinParts([`Day ${dayNumber}`, entry ? outfitName : 'No outfit yet'], ' · ');
+  const isWorn = entry?.status === 'worn';
   const warning = unavailableItems
     .map((item) => `${item.name}: ${getUnavailableLabel(item)?.toLowerCase()}`)
     .join(' · ');
   return (
     <Touchable
-      aria-label={`${entry ? 'Change' : 'Add'} the outfit for ${dateLabel}`}
-      accessibilityHint={[...items.map(({ name }) => name), warning].filter(Boolean).join(', ')}
+      aria-label={joinParts([
+        dateLabel,
+        details,
+        isWorn && 'Worn',
+        formatHiddenCount(items),
+        warning,
+      ])}
+      accessibilityHint={joinParts(items.map(({ name }) => name))}
       onPress={() => navigation.navigate('WearEditor', { date, tripId, entryId: entry?.id })}
     >
       <Card $gap={10} $padding={14}>
@@ -47,11 +55,11 @@ export function TripDayCard({ tripId, date, dayNumber, entry }: Props): ReactEle
             <Column $gap={1}>
               <Text variant="bodyStrong">{dateLabel}</Text>
               <Text variant="detail" colour="textMuted" numberOfLines={1}>
-                {details.filter(Boolean).join(' · ')}
+                {details}
               </Text>
             </Column>
           </Fill>
-          {entry?.status === 'worn' && <Badge label="Worn" icon="checkmark" colour="success" />}
+          {isWorn && <Badge label="Worn" icon="checkmark" colour="success" />}
           {entry ? (
             <Icon name="chevron-forward" size={16} colour="textMuted" />
           ) : (

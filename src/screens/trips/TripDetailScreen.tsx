@@ -8,6 +8,7 @@ import { findById } from '../../domain/collections';
 import { useAppData } from '../../hooks/useAppData';
 import type { ScreenProps } from '../../navigation/routes';
 import { GUTTER, MAX_CONTENT_WIDTH } from '../../theme/tokens';
+import { DeletedRecordScreen } from '../shared/DeletedRecordScreen';
 import { TripChecklist } from './TripChecklist';
 import { TripDays } from './TripDays';
 import { TripMenu } from './TripMenu';
@@ -22,9 +23,8 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
   const trip = useAppData((data) => findById(data.trips, tripId));
   const [view, setView] = useState<'days' | 'checklist'>('days');
 
-  // The trip is absent between its deletion and the end of the back transition.
   if (!trip) {
-    return <Screen header={<StackHeader onBack={navigation.goBack} />}>{null}</Screen>;
+    return <DeletedRecordScreen />;
   }
   return (
     <Screen

@@ -59,8 +59,8 @@ export function TripMenu({ trip }: { trip: Trip }): ReactElement {
       message: `${subject} too. Your clothes and what you wore stay.`,
       confirmLabel: 'Delete',
     });
-    if (isConfirmed && (await commit((data) => deleteTrip(data, trip.id), 'Deleted'))) {
-      navigation.goBack();
+    if (isConfirmed) {
+      await commit((data) => deleteTrip(data, trip.id), 'Deleted');
     }
   }
 
