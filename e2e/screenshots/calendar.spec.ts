@@ -2,14 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 import type { AppData } from '../../src/domain/appData';
 import { buildWear } from '../../test/builders';
 import { buildSampleData, captureScreen, openPreview, TODAY } from '../harness';
-
-async function press(
-  page: Page,
-  name: string | RegExp,
-  role: 'button' | 'radio' | 'checkbox' = 'button',
-) {
-  await page.getByRole(role, { name, exact: true }).last().click();
-}
+import { press } from '../harness/actions';
 
 async function openCalendar(page: Page, source?: Parameters<typeof openPreview>[1]) {
   await openPreview(page, source);
@@ -90,7 +83,7 @@ test('entries and plans', async ({ page }) => {
   await press(page, 'Close');
   await press(page, /Did you wear this/);
   await captureScreen(page, 'calendar-day');
-  await press(page, 'More actions');
+  await page.getByRole('button', { name: 'More actions' }).last().click();
   await captureScreen(page, 'calendar-entry-menu');
   await press(page, 'Delete');
   await captureScreen(page, 'calendar-entry-deleted');
@@ -108,7 +101,10 @@ test('wear editor', async ({ page }) => {
   await press(page, outfit.name, 'radio');
   await captureScreen(page, 'calendar-editor-outfit');
   await press(page, 'Items', 'radio');
-  await press(page, /^Remove /);
+  await page
+    .getByRole('button', { name: /^Remove / })
+    .last()
+    .click();
   await press(page, 'Save as outfit', 'checkbox');
   await press(page, 'Add note');
   await press(page, 'Save');

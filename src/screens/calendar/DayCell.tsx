@@ -4,7 +4,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getDayOfMonth } from '../../domain/calendar/months';
 import type { CalendarDay } from '../../domain/calendar/monthView';
-import { formatCount } from '../../domain/text';
+import { formatCount, joinParts } from '../../domain/text';
 import { getColour, RADIUS } from '../../theme/tokens';
 import { DayPicture } from './DayPicture';
 
@@ -27,7 +27,7 @@ export const DayCell = memo(function DayCell(props: Props): ReactElement {
   ];
   const numberColour = day.status ? 'textPrimary' : 'textMuted';
   return (
-    <Cell aria-label={details.filter(Boolean).join(', ')} onPress={() => onPress(day.date)}>
+    <Cell aria-label={joinParts(details)} onPress={() => onPress(day.date)}>
       <NumberFrame $isToday={isToday}>
         <Text
           variant="label"

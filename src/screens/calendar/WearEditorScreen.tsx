@@ -14,7 +14,7 @@ import {
   validateWearForm,
 } from '../../domain/calendar/wearForm';
 import { findById, resolveIds } from '../../domain/collections';
-import { formatCount } from '../../domain/text';
+import { formatCount, joinParts } from '../../domain/text';
 import { useAppData } from '../../hooks/useAppData';
 import { useCommit } from '../../hooks/useCommit';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -53,7 +53,7 @@ export function WearEditorScreen({ navigation, route }: ScreenProps<'WearEditor'
   const outfitId = getSelectedOutfitId(form);
   const isPlan = form.status === 'planned' || form.date > today;
   const newTitle = isPlan ? 'Plan an outfit' : 'Log an outfit';
-  const trayLabel = [findById(outfits, outfitId)?.name, formatCount(form.itemIds.length, 'item')];
+  const trayParts = [findById(outfits, outfitId)?.name, formatCount(form.itemIds.length, 'item')];
 
   const handleSave = useExclusiveAction(async () => {
     if (Object.values(errors).some(Boolean)) {
@@ -116,11 +116,7 @@ export function WearEditorScreen({ navigation, route }: ScreenProps<'WearEditor'
       ) : (
         <PickerFormLayout picker={picker} isSearching={isSearching} formRef={formRef}>
           <Field
-            label={
-              form.itemIds.length === 0
-                ? 'Nothing chosen yet'
-                : trayLabel.filter(Boolean).join(' · ')
-            }
+            label={form.itemIds.length === 0 ? 'Nothing chosen yet' : joinParts(trayParts, ' · ')}
           >
             <ItemTray
               items={resolveIds(items, form.itemIds)}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { useShallow } from 'zustand/react/shallow';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { ChipRow } from '../../components/ChipRow';
 import { ItemThumbnail } from '../../components/items/ItemThumbnail';
 import { Card, Column, Divider, Fill, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
@@ -19,8 +19,6 @@ import { useToday } from '../../hooks/useToday';
 import { RecentWearNotice } from './RecentWearNotice';
 import { useUndoableCommit } from './useUndoableCommit';
 import { WearEntryMenu } from './WearEntryMenu';
-
-const THUMBNAIL_SIZE = 72;
 
 export function WearEntryCard({ entry }: { entry: WearEntry }): ReactElement {
   const today = useToday();
@@ -44,13 +42,13 @@ export function WearEntryCard({ entry }: { entry: WearEntry }): ReactElement {
         </Fill>
         <WearEntryMenu entry={entry} title={title} />
       </Row>
-      <ChipRow extendsIntoGutter>
+      <ThumbnailGrid $gap={0} $wraps>
         {items.map((item) => (
-          <Touchable key={item.id} aria-label={item.name} onPress={() => openItem(item.id)}>
-            <ItemThumbnail item={item} size={THUMBNAIL_SIZE} />
-          </Touchable>
+          <ThumbnailButton key={item.id} aria-label={item.name} onPress={() => openItem(item.id)}>
+            <ItemThumbnail item={item} />
+          </ThumbnailButton>
         ))}
-      </ChipRow>
+      </ThumbnailGrid>
       {tripName ? (
         <Row>
           <Badge label={tripName} icon="airplane" colour="accent" />
@@ -88,3 +86,13 @@ function PlanQuestion({ entryId }: { entryId: string }): ReactElement {
     </Column>
   );
 }
+
+const ThumbnailGrid = styled(Row)`
+  margin: -3px;
+`;
+
+const ThumbnailButton = styled(Touchable)`
+  width: 25%;
+  max-width: 100px;
+  padding: 3px;
+`;

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
 import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
+import { Row } from '../../components/layout';
 import { TextField } from '../../components/TextField';
 import {
   canSaveAsOutfit,
@@ -46,7 +46,7 @@ export function WearFormFields({ form, errors, onChange }: Props): ReactElement 
 
   return (
     <>
-      <ChipRow extendsIntoGutter>
+      <Row $wraps>
         {tripName ? (
           <Badge label={`${dateText} · ${tripName}`} icon="airplane" colour="accent" />
         ) : (
@@ -74,12 +74,13 @@ export function WearFormFields({ form, errors, onChange }: Props): ReactElement 
             onPress={() => onChange({ newOutfitName: newOutfitName === null ? '' : null })}
           />
         )}
-      </ChipRow>
+      </Row>
       {newOutfitName !== null && (
         <TextField
           label="Outfit name"
           value={newOutfitName}
           error={errors?.newOutfitName}
+          autoFocus
           returnKeyType="done"
           onChangeText={(text) => onChange({ newOutfitName: text })}
         />

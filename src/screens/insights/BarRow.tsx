@@ -4,6 +4,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { Fill, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { joinParts } from '../../domain/text';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 
 interface Props {
@@ -32,7 +33,7 @@ export function BarRow({
 }: Props): ReactElement {
   const { colours } = useTheme();
   return (
-    <Container aria-label={[label, detail, valueText].filter(Boolean).join(', ')} onPress={onPress}>
+    <Container aria-label={joinParts([label, detail, valueText])} onPress={onPress}>
       <Row>
         <Fill>
           <Text variant="control" numberOfLines={2}>

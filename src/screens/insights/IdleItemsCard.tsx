@@ -8,6 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { IDLE_DAY_COUNT, type IdleItems } from '../../domain/insights/idleItems';
 import type { CurrentSeasons } from '../../domain/insights/seasons';
 import type { ClothingItem } from '../../domain/records';
+import { joinParts } from '../../domain/text';
 import { useOpenItemList } from '../../hooks/useOpenItemList';
 import { InsightCard } from './InsightCard';
 
@@ -25,7 +26,7 @@ export function IdleItemsCard({ idleItems }: { idleItems: IdleItems }): ReactEle
         title={`Not worn for ${IDLE_DAY_COUNT} days`}
         items={idleItems.notWornLately}
         detail={describeSeasons(idleItems.currentSeasons)}
-        emptyDetail="None so far. As you log wears, forgotten items will show here."
+        emptyDetail="None so far: keep logging wears."
       />
       <Divider />
       <IdleGroup
@@ -53,7 +54,7 @@ interface IdleGroupProps {
 function IdleGroup({ title, items, detail, emptyDetail }: IdleGroupProps): ReactElement {
   const openItemList = useOpenItemList();
   const isEmpty = items.length === 0;
-  const detailText = [detail, isEmpty && emptyDetail].filter(Boolean).join(' ');
+  const detailText = joinParts([detail, isEmpty && emptyDetail], ' ');
   const heading = (
     <Fill>
       <Text variant="bodyStrong">{title}</Text>
@@ -74,7 +75,7 @@ function IdleGroup({ title, items, detail, emptyDetail }: IdleGroupProps): React
   }
   return (
     <Group
-      aria-label={[title, detail, items.length].filter(Boolean).join(', ')}
+      aria-label={joinParts([title, detail, items.length])}
       onPress={() => openItemList(title, items)}
     >
       <Row>

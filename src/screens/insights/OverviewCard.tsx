@@ -4,7 +4,6 @@ import Svg, { Circle } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 import { FigureRow } from '../../components/FigureRow';
 import { Card, Divider, Fill, Row } from '../../components/layout';
-import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Insights } from '../../domain/insights/insights';
@@ -12,8 +11,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenItemList } from '../../hooks/useOpenItemList';
 import { CardHint } from './InsightCard';
 import { OmittedItemsLink } from './OmittedItemsLink';
+import { ValueRow } from './ValueRow';
 
-const RING_SIZE = 116;
+const RING_SIZE = 108;
 const RING_WIDTH = 12;
 const RING_RADIUS = (RING_SIZE - RING_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
@@ -48,12 +48,12 @@ export function OverviewCard({ insights }: { insights: Insights }): ReactElement
         </LinkSlot>
       )}
       <Card>
-        <Row $gap={20}>
+        <Row $gap={16}>
           <ShareRing share={wornShare} onPress={openWornItems} />
           <Fill>
-            <ListRow label="Worn" value={formatNumber(wornItems.length)} onPress={openWornItems} />
+            <ValueRow label="Worn" value={formatNumber(wornItems.length)} onPress={openWornItems} />
             <Divider />
-            <ListRow
+            <ValueRow
               label="Not worn"
               value={formatNumber(unwornItems.length)}
               onPress={() => openItemList('Not worn', unwornItems)}

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider } from '../../components/layout';
-import { ListRow } from '../../components/ListRow';
 import type { Sales } from '../../domain/insights/money';
 import { formatCount } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenItemList } from '../../hooks/useOpenItemList';
 import { CardHint, InsightCard } from './InsightCard';
 import { OmittedItemsLink } from './OmittedItemsLink';
+import { ValueRow } from './ValueRow';
 
 export function SalesCard({ sales }: { sales: Sales }): ReactElement {
   const { total, pricedItems, unpricedItems, comparableItems, recoveredShare } = sales;
@@ -21,7 +21,7 @@ export function SalesCard({ sales }: { sales: Sales }): ReactElement {
         </CardHint>
       ) : (
         <View>
-          <ListRow
+          <ValueRow
             label="Brought back"
             detail={`${formatCount(pricedItems.length, 'item')} sold`}
             value={formatPrice(total)}
@@ -30,7 +30,7 @@ export function SalesCard({ sales }: { sales: Sales }): ReactElement {
           {recoveredShare !== null && (
             <>
               <Divider />
-              <ListRow
+              <ValueRow
                 label="Of what you paid"
                 detail={`For ${formatCount(comparableItems.length, 'item')} with both prices`}
                 value={`${Math.round(recoveredShare * 100)}%`}

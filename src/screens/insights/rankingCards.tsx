@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ItemThumbnail } from '../../components/items/ItemThumbnail';
-import { ListRow } from '../../components/ListRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { RankedItem, Rankings } from '../../domain/insights/rankings';
 import { formatCount } from '../../domain/text';
@@ -11,6 +10,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenItemList } from '../../hooks/useOpenItemList';
 import { CardHint, InsightCard } from './InsightCard';
 import { OmittedItemsLink } from './OmittedItemsLink';
+import { ValueRow } from './ValueRow';
 
 const VISIBLE_ROW_COUNT = 5;
 
@@ -78,11 +78,10 @@ function RankingList({ title, rows, describeRow, emptyHint }: RankingListProps):
   return (
     <View>
       {rows.slice(0, VISIBLE_ROW_COUNT).map((row) => (
-        <ListRow
+        <ValueRow
           key={row.item.id}
           label={row.item.name}
           leading={<ItemThumbnail item={row.item} size={44} />}
-          hasChevron={false}
           onPress={() => openItem(row.item.id)}
           {...describeRow(row)}
         />
