@@ -1,4 +1,4 @@
-import { findBoundaryBand } from './maskGeometry';
+import { findBoundaryBand } from './boundaryBand';
 import type { Task } from './task';
 import type { Mask, RgbaImage } from './types';
 

@@ -50,3 +50,13 @@ export function* convertImageToLab({ width, height, data }: RgbaImage): Task<Lab
   });
   return { width, height, l, a, b };
 }
+
+/** Folds and shadows change lightness more than hue, so a difference in lightness counts half. */
+export function measureDifference(dl: number, da: number, db: number): number {
+  return Math.sqrt(0.25 * dl * dl + da * da + db * db);
+}
+
+export function measurePixelDifference(image: LabImage, first: number, second: number): number {
+  const { l, a, b } = image;
+  return measureDifference(l[first] - l[second], a[first] - a[second], b[first] - b[second]);
+}

@@ -4,6 +4,9 @@ import type { BrushStroke, Point, Size } from './types';
 export const KEEP = 1;
 export const REMOVE = -1;
 
+/** The score of a kept pixel, which outweighs colour and outline. A removed pixel has its negative. */
+export const PAINTED_PIXEL_SCORE = 500;
+
 /** Returns `KEEP`, `REMOVE` or 0 for each pixel. A later stroke paints over an earlier one. */
 export function* rasteriseStrokes(strokes: readonly BrushStroke[], size: Size): Task<Int8Array> {
   const constraints = new Int8Array(size.width * size.height);

@@ -20,9 +20,9 @@ export interface Superpixels {
 /** The distance between the initial centres, in pixels. */
 const SPACING = 8;
 /** The colour difference that counts as much as a distance of `SPACING`. */
-const COMPACTNESS = 10;
+const COMPACTNESS = 5;
 const SPATIAL_WEIGHT = (COMPACTNESS / SPACING) ** 2;
-const ITERATION_COUNT = 3;
+const ITERATION_COUNT = 2;
 
 /** Groups pixels into small patches of similar colour by simple linear iterative clustering. */
 export function* findSuperpixels(image: LabImage): Task<Superpixels> {

@@ -10,7 +10,7 @@ interface Gaussian {
 }
 
 /** Added to every covariance, so that a flat colour tolerates shading and sensor noise. */
-const LIGHTNESS_VARIANCE = 9;
+const LIGHTNESS_VARIANCE = 36;
 const CHROMA_VARIANCE = 2;
 
 /**
