@@ -18,7 +18,7 @@ import {
   manifestSchema,
   type Manifest,
 } from './format';
-import { listArchiveEntries, type ArchiveEntry } from './zipArchive';
+import { openArchive, type ArchiveEntry, type ArchiveReader } from './zipArchive';
 
 /** Files that macOS and Windows add to a directory, or to an archive of it. */
 const SYSTEM_FILE_PATTERN = /(^|\/)(__MACOSX\/.*|\._[^/]*|\.DS_Store|Thumbs\.db|desktop\.ini)$/i;
@@ -33,11 +33,16 @@ export interface OpenBackup {
   data: AppData;
   /** The photos that the items reference and the archive holds. */
   photos: EntriesByPath;
-  csv?: ArchiveEntry;
+  /** Reads one photo at a time, and checks every checksum that has not been checked yet. */
+  readPhotos: (onPhoto?: (path: string, bytes: Uint8Array) => Promise<void>) => Promise<void>;
 }
 
-async function readJson(entry: ArchiveEntry): Promise<unknown> {
-  return parseJson(new TextDecoder().decode(await entry.read()));
+async function readJson(archive: ArchiveReader, { name }: ArchiveEntry): Promise<unknown> {
+  let value: unknown;
+  await archive.readEntries([name], async (_name, bytes) => {
+    value = parseJson(new TextDecoder().decode(bytes));
+  });
+  return value;
 }
 
 /** A backup that was unpacked and packed again can have wrapping directories. */
@@ -89,10 +94,14 @@ function requireEntry(entries: EntriesByPath, path: string): ArchiveEntry {
   return entry;
 }
 
-async function readRawData(entries: EntriesByPath, keys: string[]): Promise<RawData> {
+async function readRawData(
+  archive: ArchiveReader,
+  entries: EntriesByPath,
+  keys: string[],
+): Promise<RawData> {
   const values: [string, unknown][] = [];
   for (const key of keys) {
-    values.push([key, await readJson(requireEntry(entries, getDataPath(key)))]);
+    values.push([key, await readJson(archive, requireEntry(entries, getDataPath(key)))]);
   }
   try {
     return migrateData(Object.fromEntries(values));
@@ -135,30 +144,29 @@ export async function openBackup(
   context: ChangeContext,
   job: Job,
 ): Promise<OpenBackup> {
-  const allEntries = await listArchiveEntries(document, job);
-  const entries = allEntries.filter(({ name }) => !SYSTEM_FILE_PATTERN.test(name));
+  const archive = await openArchive(document, job);
+  const entries = archive.entries.filter(({ name }) => !SYSTEM_FILE_PATTERN.test(name));
   const manifestEntry = findManifestEntry(entries);
-  const manifest = parseManifest(await readJson(manifestEntry));
-  const entriesByPath = indexEntries(entries, manifestEntry.name.slice(0, -MANIFEST_PATH.length));
-  const data = parseData(await readRawData(entriesByPath, manifest.keys), context);
+  const manifest = parseManifest(await readJson(archive, manifestEntry));
+  const root = manifestEntry.name.slice(0, -MANIFEST_PATH.length);
+  const entriesByPath = indexEntries(entries, root);
+  const data = parseData(await readRawData(archive, entriesByPath, manifest.keys), context);
+  const photos = selectPhotos(entriesByPath, manifest, data);
   return {
     manifest,
     data,
-    photos: selectPhotos(entriesByPath, manifest, data),
-    csv: entriesByPath.get(CSV_PATH),
+    photos,
+    readPhotos(onPhoto) {
+      const names = [CSV_PATH, ...photos.keys()].map((path) => root + path);
+      let readCount = 0;
+      return archive.readEntries(names, async (name, bytes) => {
+        const path = name.slice(root.length);
+        if (photos.has(path)) {
+          await onPhoto?.(path, bytes);
+        }
+        readCount += 1;
+        job.setFraction(readCount / names.length);
+      });
+    },
   };
-}
-
-/** Reads one photo at a time and checks every checksum that `openBackup` has not. */
-export async function readPhotos(
-  { photos, csv }: OpenBackup,
-  job: Job,
-  onPhoto?: (path: string, bytes: Uint8Array) => Promise<void>,
-): Promise<void> {
-  await csv?.read();
-  for (const [index, [path, entry]] of [...photos].entries()) {
-    const bytes = await entry.read();
-    await onPhoto?.(path, bytes);
-    job.setFraction((index + 1) / photos.size);
-  }
 }

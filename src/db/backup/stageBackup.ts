@@ -7,7 +7,7 @@ import type { FileStorage } from '../../services/FileStorage';
 import { getStagingPath, PHOTO_DIRECTORY } from '../locations';
 import type { Job } from './createJob';
 import type { Manifest } from './format';
-import { openBackup, readPhotos, type OpenBackup } from './openBackup';
+import { openBackup, type OpenBackup } from './openBackup';
 import { assertFreeSpace, readDocument } from './readDocument';
 
 /** Free space for the records, their journal and the snapshot, in addition to the photos. */
@@ -53,7 +53,7 @@ function renamePhotos(item: ClothingItem, newPaths: Map<string, string>): Clothi
 
 /** Reuses an identical photo on the device, and renames one whose path holds other bytes. */
 async function stagePhotos(backup: OpenBackup, request: StageRequest): Promise<StagedBackup> {
-  const { files, context, job } = request;
+  const { files, context } = request;
   const existingPaths = new Set(await files.listFiles(PHOTO_DIRECTORY));
   const newPhotos = [...backup.photos].filter(([path]) => !existingPaths.has(path));
   assertFreeSpace(
@@ -63,7 +63,7 @@ async function stagePhotos(backup: OpenBackup, request: StageRequest): Promise<S
 
   const stagedPaths: string[] = [];
   const newPaths = new Map<string, string>();
-  await readPhotos(backup, job, async (path, bytes) => {
+  await backup.readPhotos(async (path, bytes) => {
     if (existingPaths.has(path)) {
       const existingBytes = await files.readBytes(path).catch(() => null);
       if (existingBytes && areBytesEqual(existingBytes, bytes)) {

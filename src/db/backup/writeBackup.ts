@@ -14,7 +14,7 @@ import {
   MANIFEST_PATH,
   type Manifest,
 } from './format';
-import { openBackup, readPhotos } from './openBackup';
+import { openBackup } from './openBackup';
 import { readDocument } from './readDocument';
 import { createArchiveWriter } from './zipArchive';
 
@@ -66,7 +66,8 @@ async function verifyArchive(document: ExternalDocument, request: BackupRequest)
   const { files, context, job } = request;
   await readDocument(document, files, async (reader) => {
     try {
-      await readPhotos(await openBackup(reader, context, job), job);
+      const backup = await openBackup(reader, context, job);
+      await backup.readPhotos();
     } catch (cause) {
       throw new BackupError('verificationFailed', { cause });
     }

@@ -20,10 +20,18 @@ const FAILURES_BY_MESSAGE: Partial<Record<string, BackupFailure>> = {
 export interface ArchiveEntry {
   /** As stored, with forward slashes. Not safe to use as a file path. */
   name: string;
-  /** The declared size after inflation, which `read` enforces. */
+  /** The declared size after inflation, which a read enforces. */
   size: number;
-  /** Checks the CRC-32. */
-  read: () => Promise<Uint8Array>;
+}
+
+export interface ArchiveReader {
+  /** The files, without the directories. */
+  entries: ArchiveEntry[];
+  /** Reads the named entries one at a time, in the order of the archive, and checks each CRC-32. */
+  readEntries: (
+    names: Iterable<string>,
+    onEntry: (name: string, bytes: Uint8Array) => Promise<unknown>,
+  ) => Promise<void>;
 }
 
 export interface ArchiveWriter {
@@ -57,61 +65,75 @@ class DocumentSource extends zip.Reader<null> {
   }
 }
 
-function translateZipError(error: unknown, path?: string): BackupError {
+function throwBackupError(error: unknown, path?: string): never {
   const failure = error instanceof Error ? FAILURES_BY_MESSAGE[error.message] : undefined;
-  return failure
+  throw failure
     ? new BackupError(failure, { path, cause: error })
     : toBackupError(error, 'damagedArchive');
 }
 
-function describeEntry(entry: zip.FileEntry): ArchiveEntry {
-  return {
-    name: entry.filename,
-    size: entry.uncompressedSize,
-    read: () =>
-      entry.getData(new zip.Uint8ArrayWriter()).catch((error: unknown) => {
-        throw translateZipError(error, entry.filename);
-      }),
-  };
-}
-
-/** Lists the files from the central directory and checks the limits, without inflating any. */
-export async function listArchiveEntries(
-  document: DocumentReader,
+/** Parses the central directory on each call, because zip.js needs 3 KB to keep one entry. */
+async function visitEntries(
+  source: DocumentSource,
   job: Job,
-): Promise<ArchiveEntry[]> {
-  const source = new DocumentSource(document, job);
-  const signature = await source.readUint8Array(0, ZIP_SIGNATURE.length);
-  if (ZIP_SIGNATURE.some((byte, index) => signature[index] !== byte)) {
-    throw new BackupError('notZip');
-  }
-  const reader = new zip.ZipReader(source, {
+  visit: (entry: zip.Entry) => Promise<'continue' | 'stop'>,
+): Promise<void> {
+  const entries = new zip.ZipReader(source, {
     ...CODEC_OPTIONS,
     checkCrc32: true,
     // The caller accepts only the exact paths of the format, and names any other in its error.
     filenameValidation: 'tolerant',
     normalizeFilename: (name) => name.replaceAll('\\', '/'),
-  });
+  }).getEntriesGenerator();
+  for (;;) {
+    const next = await entries.next().catch(throwBackupError);
+    if (next.done || (await visit(next.value)) === 'stop') {
+      return;
+    }
+    await job.yieldIfDue();
+  }
+}
+
+async function listEntries(source: DocumentSource, job: Job): Promise<ArchiveEntry[]> {
   const entries: ArchiveEntry[] = [];
   let entryCount = 0;
   let totalSize = 0;
-  try {
-    for await (const entry of reader.getEntriesGenerator()) {
-      const size = entry.uncompressedSize;
-      entryCount += 1;
-      totalSize += size;
-      if (size > MAX_ENTRY_BYTES || entryCount > MAX_ENTRY_COUNT || totalSize > MAX_TOTAL_BYTES) {
-        throw new BackupError('tooLarge');
-      }
-      if (!entry.directory) {
-        entries.push(describeEntry(entry));
-      }
-      await job.yieldIfDue();
+  await visitEntries(source, job, async ({ filename, uncompressedSize: size, directory }) => {
+    entryCount += 1;
+    totalSize += size;
+    if (size > MAX_ENTRY_BYTES || entryCount > MAX_ENTRY_COUNT || totalSize > MAX_TOTAL_BYTES) {
+      throw new BackupError('tooLarge');
     }
-  } catch (error) {
-    throw translateZipError(error);
-  }
+    if (!directory) {
+      entries.push({ name: filename, size });
+    }
+    return 'continue';
+  });
   return entries;
+}
+
+/** Lists the files from the central directory and checks the limits, without inflating any. */
+export async function openArchive(document: DocumentReader, job: Job): Promise<ArchiveReader> {
+  const source = new DocumentSource(document, job);
+  const signature = await source.readUint8Array(0, ZIP_SIGNATURE.length);
+  if (ZIP_SIGNATURE.some((byte, index) => signature[index] !== byte)) {
+    throw new BackupError('notZip');
+  }
+  return {
+    entries: await listEntries(source, job),
+    readEntries(names, onEntry) {
+      const unreadNames = new Set(names);
+      return visitEntries(source, job, async (entry) => {
+        if (!entry.directory && unreadNames.delete(entry.filename)) {
+          const bytes = await entry
+            .getData(new zip.Uint8ArrayWriter())
+            .catch((error: unknown) => throwBackupError(error, entry.filename));
+          await onEntry(entry.filename, bytes);
+        }
+        return unreadNames.size > 0 ? 'continue' : 'stop';
+      });
+    },
+  };
 }
 
 export function createArchiveWriter(document: DocumentWriter, date: Date, job: Job): ArchiveWriter {
@@ -128,7 +150,7 @@ export function createArchiveWriter(document: DocumentWriter, date: Date, job: J
     async add(name, bytes) {
       const input: ByteSource = {
         size: bytes.length,
-        read: async (offset, length) => bytes.slice(offset, offset + length),
+        read: async (offset, length) => bytes.subarray(offset, offset + length),
       };
       await writer.add(name, new DocumentSource(input, job));
     },

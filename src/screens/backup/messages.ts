@@ -15,8 +15,9 @@ function formatSize(byteCount: number): string {
 export function describeFailure({ failure, path, missingBytes = 0 }: BackupError): string {
   const entry = path ? `“${path.slice(-MAX_PATH_LENGTH)}”` : 'its data';
   const messages: Record<BackupFailure, string> = {
-    notZip: "This isn't a ZIP file. Choose a file named like cedar-backup-….zip.",
-    notBackup: "This ZIP file isn't a Cedar backup. Choose a file named like cedar-backup-….zip.",
+    notZip: "This isn't a ZIP file. Choose one whose name starts with “cedar-backup”.",
+    notBackup:
+      "This ZIP file isn't a Cedar backup. Choose one whose name starts with “cedar-backup”.",
     truncated: 'The file is cut short. Copy it to this device again.',
     badChecksum: `The file is damaged: ${entry} doesn't match its checksum. Try another copy.`,
     damagedArchive: "The file is damaged and can't be unpacked. Try another copy.",
