@@ -33,6 +33,10 @@ export function createBatchEntry(
   };
 }
 
+export function isReady(entry: BatchEntry): boolean {
+  return entry.status === 'ready';
+}
+
 export function isWaiting(entry: BatchEntry): boolean {
   return entry.status === 'waiting';
 }

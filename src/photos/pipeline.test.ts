@@ -4,6 +4,7 @@ import { FakeFiles } from '../../test/fakes/FakeFiles';
 import { createShirtPhoto, NOT_AN_IMAGE, readImageMetadata, readPixel } from '../../test/images';
 import { TaskCancelledError } from '../domain/imaging';
 import { listPhotoPaths } from '../domain/itemPhoto';
+import { analysePhoto, createCutout } from './cutout';
 import { savePhotos } from './draftFiles';
 import { classifyPhotoError, cropPhoto, importPhoto } from './importPhoto';
 import { processPhoto } from './processPhoto';
@@ -123,6 +124,18 @@ describe('processPhoto', () => {
 
     await expect(result).rejects.toThrow(TaskCancelledError);
     expect(services.images.countUnreleasedBitmaps()).toBe(0);
+  });
+});
+
+describe('createCutout', () => {
+  it('does not select the cut-out of a doubtful mask', async () => {
+    const { services, sourceUri } = await setUp();
+    const { photoUri } = await importPhoto(services, sourceUri);
+    const { mask } = await analysePhoto(services, photoUri);
+
+    const cutout = await createCutout(services, photoUri, { ...mask!, isDoubtful: true });
+
+    expect(cutout).toMatchObject({ isSelected: false });
   });
 });
 

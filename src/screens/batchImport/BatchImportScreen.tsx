@@ -5,6 +5,7 @@ import { EditorHeader, StackHeader } from '../../components/headers';
 import { Screen } from '../../components/Screen';
 import { TileList } from '../../components/TileList';
 import {
+  isReady,
   isWaiting,
   MAX_BATCH_SIZE,
   saveBatchEntries,
@@ -34,7 +35,7 @@ export function BatchImportScreen({ navigation, route }: ScreenProps<'BatchImpor
   const [openEntryId, setOpenEntryId] = useState<string | null>(null);
   const openEntry = findById(entries, openEntryId);
   const isOpenEntry = (entry: BatchEntry): boolean => entry.id === openEntryId;
-  const readyEntries = entries.filter(({ status }) => status === 'ready');
+  const readyEntries = entries.filter(isReady);
 
   const handleSave = useExclusiveAction(async () => {
     const invalidEntry = readyEntries.find((entry) =>

@@ -90,6 +90,17 @@ it('changes the category, name and colour of one item only', async () => {
   ]);
 });
 
+it('sorts a mixed batch with one tap for each item', async () => {
+  const app = await pickPhotos(await createPhotos('Red', 'Green'));
+  await waitForProcessing();
+
+  await app.press('Sort one by one');
+  await app.press('Shoes', 'radio');
+  await app.press('Dresses', 'radio');
+
+  expect(await saveItems(app)).toMatchObject([{ name: 'Red shoes' }, { name: 'Green dress' }]);
+});
+
 it('reopens an item whose name is too long instead of saving', async () => {
   const app = await pickPhotos(await createPhotos('Red'));
   await app.press('Red top');

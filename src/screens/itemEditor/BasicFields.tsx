@@ -23,7 +23,7 @@ export function BasicFields({ control }: { control: ItemFormControl }): ReactEle
           field="name"
           control={control}
           value={name}
-          placeholder="Linen shirt"
+          placeholder="Give it a name"
           returnKeyType="done"
           selectTextOnFocus={form.name === null}
           onFocus={() => name === '' && update({ name: '' })}

@@ -81,7 +81,7 @@ function DetailFields({ control }: Props): ReactElement {
       <SuggestingField
         label="Location"
         field="location"
-        placeholder="Hall cupboard"
+        placeholder="Where you keep it"
         control={control}
       />
     </>

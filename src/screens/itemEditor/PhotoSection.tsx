@@ -12,6 +12,7 @@ import { isTransparentPhoto } from '../../photos/draftFiles';
 import { getColour, RADIUS } from '../../theme/tokens';
 import { CutoutSwitch } from '../shared/itemEntry/CutoutSwitch';
 import { PhotoNotice } from '../shared/itemEntry/PhotoNotice';
+import { CropButton, TouchUpButton } from './PhotoTools';
 import type { ItemFormControl } from './useItemForm';
 import type { PhotoJobs, PhotoStage } from './usePhotoJobs';
 import type { PhotoSources } from './usePhotoSources';
@@ -97,6 +98,8 @@ export function PhotoSection({ control, jobs, sources, onAddSeveral }: Props): R
           )}
           {photoUri !== null && (
             <Tools $gap={0} $wraps>
+              <CropButton photoPath={photoUri} uncroppedUri={uncroppedUri} jobs={jobs} />
+              {canCutOut && <TouchUpButton photoPath={photoUri} jobs={jobs} />}
               <Button
                 label="Change"
                 icon="camera-outline"

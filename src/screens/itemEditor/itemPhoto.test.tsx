@@ -27,11 +27,11 @@ async function openNewItem() {
 }
 
 /** The item has a 120x80 photo without a cut-out, and is part of an outfit. */
-async function openItemWithPhoto() {
+async function openItemWithPhoto(fields: Partial<ClothingItem> = {}) {
   const services = createFakeServices();
   await services.files.writeBytes(STORED_PHOTO, await createShirtPhoto({ width: 120, height: 80 }));
   const items = [
-    buildItem({ photoUri: STORED_PHOTO, photoAspectRatio: 1.5 }),
+    buildItem({ photoUri: STORED_PHOTO, photoAspectRatio: 1.5, ...fields }),
     buildItem({ name: 'Jeans' }),
   ];
   const outfits = [buildOutfit({ itemIds: items.map(({ id }) => id) })];
@@ -189,6 +189,57 @@ describe('storing a photo', () => {
     await app.press('Open settings');
 
     expect(app.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('crop and touch-up', () => {
+  it('updates every picture and deletes the old file after a rotation', async () => {
+    const app = await openItemWithPhoto();
+    await app.press('Crop');
+    await app.press('Rotate');
+    await app.press('Done');
+    await waitForProcessing();
+
+    const item = await saveItem(app);
+
+    const paths = listPhotoPaths(item);
+    expect(item.photoAspectRatio).toBe(80 / 120);
+    expect(paths.map(app.files.resolveUri)).toEqual(expect.arrayContaining(listShownUris()));
+    await expectOnlyFiles(app, paths);
+  });
+
+  it('starts a later crop from the uncropped photo', async () => {
+    const app = await openItemWithPhoto({ uncroppedUri: 'photos/uncropped.jpg' });
+    await app.files.writeBytes(
+      'photos/uncropped.jpg',
+      await createShirtPhoto({ width: 120, height: 160 }),
+    );
+    await app.press('Crop');
+    await app.press('Done');
+    await waitForProcessing();
+
+    expect(await saveItem(app)).toMatchObject({ photoAspectRatio: 120 / 160, uncroppedUri: null });
+  });
+
+  it('keeps the photo when the crop changes nothing', async () => {
+    const app = await openItemWithPhoto();
+    await app.press('Crop');
+    await app.press('Done');
+
+    expect((await saveItem(app)).photoUri).toBe(STORED_PHOTO);
+  });
+
+  it('selects the cut-out that Touch up returns', async () => {
+    const app = await openItemWithPhoto();
+    await app.press('Touch up');
+    await screen.findByRole('button', { name: 'Done', disabled: false });
+    await app.press('Done');
+    await waitForProcessing();
+
+    expect(await saveItem(app)).toMatchObject({
+      photoUri: STORED_PHOTO,
+      cutout: { isSelected: true },
+    });
   });
 });
 

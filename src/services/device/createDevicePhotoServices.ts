@@ -21,6 +21,10 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', q
 
 const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG, webp: SaveFormat.WEBP };
 
+/** iOS returns a shot while the camera is still closing, and cannot present it again until then. */
+const CAMERA_CLOSING_MS = 700;
+let cameraClosing: Promise<unknown> = Promise.resolve();
+
 function toPickResult(result: ImagePicker.ImagePickerResult): PickResult {
   return result.canceled
     ? { status: 'cancelled' }
@@ -31,8 +35,11 @@ async function takePhoto(): Promise<PickResult> {
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) {
     return { status: 'denied' };
   }
+  await cameraClosing;
   try {
-    return toPickResult(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
+    const result = await ImagePicker.launchCameraAsync(PICKER_OPTIONS);
+    cameraClosing = new Promise((resolve) => setTimeout(resolve, CAMERA_CLOSING_MS));
+    return toPickResult(result);
   } catch (error) {
     // Android 7 to 9 also request the storage permission here, and reject when it is refused.
     if ((error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS') {
