@@ -47,7 +47,7 @@ export async function renderApp({ data, services = createFakeServices() }: Optio
       await user.paste(await screen.findByLabelText(label), text);
     },
     async openTab(name: 'Wardrobe' | 'Outfits' | 'Settings') {
-      await user.press(await screen.findByLabelText(name));
+      await user.press(await screen.findByTestId(`tab-${name}`));
     },
     async pressHardwareBack() {
       await act(async () => [...backListeners].reverse().some((listener) => listener()));

@@ -50,6 +50,7 @@ export function TileList<Row extends Identified>({
   return (
     <FlashList
       key={`${layout}-${columnCount}`}
+      testID="tile-list"
       ref={listRef}
       data={records}
       numColumns={columnCount}

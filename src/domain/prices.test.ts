@@ -39,8 +39,8 @@ it.each([
   expect(parsePrice(text)).toEqual({ ok: false, message });
 });
 
-it('parses its own field text back to the same price', () => {
-  fc.assert(
+it('parses its own field text back to the same price', async () => {
+  await fc.assert(
     fc.property(priceArbitrary, (price) => {
       expect(parsePrice(formatPriceInput(price))).toEqual({ ok: true, price });
     }),
@@ -48,9 +48,9 @@ it('parses its own field text back to the same price', () => {
   );
 });
 
-it('parses the currency format of each locale', () => {
+it('parses the currency format of each locale', async () => {
   const localeArbitrary = fc.constantFrom('en-GB', 'de-DE', 'fr-FR', 'de-CH', 'en-IN', 'pt-BR');
-  fc.assert(
+  await fc.assert(
     fc.property(priceArbitrary, localeArbitrary, (price, locale) => {
       const text = (price / 100).toLocaleString(locale, { style: 'currency', currency: 'EUR' });
       expect(parsePrice(text)).toEqual({ ok: true, price });

@@ -21,6 +21,7 @@ function createTabOptions(
 ): BottomTabNavigationOptions {
   return {
     tabBarAccessibilityLabel: label,
+    tabBarButtonTestID: `tab-${label}`,
     tabBarIcon: ({ focused }) => (
       <Icon
         name={focused ? focusedIcon : icon}

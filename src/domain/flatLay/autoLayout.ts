@@ -22,11 +22,17 @@ const WEIGHT: Record<GarmentRole, number> = {
 
 const MARGIN = 0.07;
 const MAX_ENLARGEMENT = 1.15;
+/** Keeps a single accessory visible below many garments. */
+const MIN_BAND_SHARE = 0.22;
 /** The least weight of a column that has shoes, so that they stay low when they are alone in it. */
 const MIN_FOOTWEAR_COLUMN_WEIGHT = 1.2;
 
+function sumValues(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
 function sumWeights(pieces: Piece[]): number {
-  return pieces.reduce((sum, { role }) => sum + WEIGHT[role], 0);
+  return sumValues(pieces.map(({ role }) => WEIGHT[role]));
 }
 
 function isCascade(band: Band): boolean {
@@ -63,10 +69,14 @@ function splitIntoColumns(pieces: Piece[]): Band[][] {
 function layOutColumn(bands: Band[], left: number, width: number): Placement[] {
   const pieces = bands.flat();
   const hasFootwear = pieces.some(({ role }) => role === 'footwear');
-  const totalWeight = Math.max(sumWeights(pieces), hasFootwear ? MIN_FOOTWEAR_COLUMN_WEIGHT : 0);
-  let top = 1 - sumWeights(pieces) / totalWeight;
-  return bands.flatMap((band) => {
-    const region = { left, top, width, height: sumWeights(band) / totalWeight };
+  const minWeight = MIN_BAND_SHARE * sumWeights(pieces);
+  const weights = bands.map((band) =>
+    band.length > 0 ? Math.max(minWeight, sumWeights(band)) : 0,
+  );
+  const totalWeight = Math.max(sumValues(weights), hasFootwear ? MIN_FOOTWEAR_COLUMN_WEIGHT : 0);
+  let top = 1 - sumValues(weights) / totalWeight;
+  return bands.flatMap((band, index) => {
+    const region = { left, top, width, height: weights[index] / totalWeight };
     top += region.height;
     return isCascade(band) ? fitCascade(band[0], band[1], region) : fitGrid(band, region);
   });
@@ -91,7 +101,7 @@ function centreOnCanvas(placements: Placement[], bounds: Rectangle[]): Placement
 export function computeAutoLayout(pieces: Piece[]): Placement[] {
   const columns = splitIntoColumns(pieces).filter((bands) => bands.flat().length > 0);
   const weights = columns.map((bands) => sumWeights(bands.flat()) ** 0.7);
-  const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
+  const totalWeight = sumValues(weights);
   let left = 0;
   const placements = columns.flatMap((bands, index) => {
     const width = weights[index] / totalWeight;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { ChipRow } from '../../components/ChipRow';
 import { IconButton } from '../../components/IconButton';
-import { Card } from '../../components/layout';
+import { Card, Row } from '../../components/layout';
 import { ToolbarButton } from '../../components/ToolbarButton';
 import { Touchable } from '../../components/Touchable';
 import { flipPiece, moveLayer, transformPiece } from '../../domain/flatLay/edits';
@@ -36,26 +36,31 @@ export function CanvasToolbar({ editor, background, selectedId, onDeselect }: Pr
     <>
       <OptionRow>
         <ChipRow>
-          {selectedId === null
-            ? CANVAS_BACKGROUNDS.map((option) => (
-                <Swatch
-                  key={option}
-                  role="radio"
-                  aria-label={`${BACKGROUND_LABELS[option]} background`}
-                  aria-checked={option === background}
-                  onPress={() => applyChanges({ background: option })}
-                  $background={option}
-                  $isSelected={option === background}
-                />
-              ))
-            : NUDGES.map(({ label, icon, transform }) => (
+          {selectedId === null ? (
+            CANVAS_BACKGROUNDS.map((option) => (
+              <Swatch
+                key={option}
+                role="radio"
+                aria-label={`${BACKGROUND_LABELS[option]} background`}
+                aria-checked={option === background}
+                onPress={() => applyChanges({ background: option })}
+                $background={option}
+                $isSelected={option === background}
+              />
+            ))
+          ) : (
+            <Row $gap={0}>
+              {NUDGES.map(({ label, icon, transform }) => (
                 <IconButton
                   key={label}
                   icon={icon}
                   label={label}
+                  isPlain
                   onPress={() => setPlacements(transformPiece(placements, itemId, transform))}
                 />
               ))}
+            </Row>
+          )}
         </ChipRow>
       </OptionRow>
       <Toolbar>

@@ -79,7 +79,7 @@ export function OutfitBuilderScreen({
         </Field>
         <TextField
           label="Name"
-          placeholder="Office Monday"
+          placeholder="Give it a name"
           value={input.name}
           error={errors.name}
           returnKeyType="done"
