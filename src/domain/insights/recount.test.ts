@@ -64,7 +64,7 @@ interface Recount {
   countPeriodWears: (item: ClothingItem) => number;
 }
 
-function checkWardrobes(check: (recount: Recount) => void): void {
+async function checkWardrobes(check: (recount: Recount) => void): Promise<void> {
   const property = fc.property(wardrobe, fc.constantFrom(...PERIODS), (data, period) => {
     const startDate = START_DATES[period];
     const listWearDates = ({ id }: ClothingItem): string[] => {
@@ -82,7 +82,7 @@ function checkWardrobes(check: (recount: Recount) => void): void {
       countPeriodWears: (item) => listWearDates(item).filter((day) => day >= startDate).length,
     });
   });
-  fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_OPTIONS);
 }
 
 function sumKnown(values: (number | null)[]): number | null {
@@ -95,21 +95,21 @@ function findBarIndex(bars: Insights['wearBars'], day: string): number {
   return bars.findLastIndex((bar) => bar.startDate <= day);
 }
 
-it('recounts the value', () => {
-  checkWardrobes(({ insights, activeItems }) => {
+it('recounts the value', async () => {
+  await checkWardrobes(({ insights, activeItems }) => {
     expect(insights.value.total).toBe(sumKnown(activeItems.map((item) => item.price)));
     expect(insights.value.unpricedItems).toEqual(activeItems.filter((item) => item.price === null));
   });
 });
 
-it('recounts the worn items', () => {
-  checkWardrobes(({ insights, activeItems, countPeriodWears }) => {
+it('recounts the worn items', async () => {
+  await checkWardrobes(({ insights, activeItems, countPeriodWears }) => {
     expect(insights.wornItems).toEqual(activeItems.filter((item) => countPeriodWears(item) > 0));
   });
 });
 
-it('recounts each wear bar', () => {
-  checkWardrobes(({ data, insights: { wearBars }, startDate, listWearDates }) => {
+it('recounts each wear bar', async () => {
+  await checkWardrobes(({ data, insights: { wearBars }, startDate, listWearDates }) => {
     const expected = wearBars.map(() => 0);
     for (const day of data.items.flatMap(listWearDates).filter((other) => other >= startDate)) {
       expected[findBarIndex(wearBars, day)] += 1;
@@ -119,8 +119,8 @@ it('recounts each wear bar', () => {
   });
 });
 
-it('recounts each spending bar', () => {
-  checkWardrobes(({ data, insights: { spending }, startDate }) => {
+it('recounts each spending bar', async () => {
+  await checkWardrobes(({ data, insights: { spending }, startDate }) => {
     const expected = spending.bars.map(() => 0);
     for (const item of data.items) {
       if (item.price !== null && item.purchaseDate && item.purchaseDate >= startDate) {
@@ -132,8 +132,8 @@ it('recounts each spending bar', () => {
   });
 });
 
-it('recounts the sales', () => {
-  checkWardrobes(({ data, insights, startDate }) => {
+it('recounts the sales', async () => {
+  await checkWardrobes(({ data, insights, startDate }) => {
     const salePrices = data.items.map(({ archive }) =>
       archive?.reason === 'sold' && archive.date >= startDate ? archive.salePrice : null,
     );
@@ -142,8 +142,8 @@ it('recounts the sales', () => {
   });
 });
 
-it.each(['category', 'colour', 'brand'] as const)('recounts the %s breakdown', (field) => {
-  checkWardrobes(({ insights, activeItems, countPeriodWears }) => {
+it.each(['category', 'colour', 'brand'] as const)('recounts the %s breakdown', async (field) => {
+  await checkWardrobes(({ insights, activeItems, countPeriodWears }) => {
     const { rows, missingItems } = insights.breakdowns[field];
     for (const row of rows) {
       const items = activeItems.filter((item) =>
@@ -157,8 +157,8 @@ it.each(['category', 'colour', 'brand'] as const)('recounts the %s breakdown', (
   });
 });
 
-it('recounts the most worn ranking', () => {
-  checkWardrobes(({ insights, activeItems, countPeriodWears }) => {
+it('recounts the most worn ranking', async () => {
+  await checkWardrobes(({ insights, activeItems, countPeriodWears }) => {
     const expected = activeItems
       .map((item) => ({ item, value: countPeriodWears(item) }))
       .filter(({ value }) => value > 0)
@@ -168,20 +168,22 @@ it('recounts the most worn ranking', () => {
   });
 });
 
-it('recounts the cost per wear rankings', () => {
-  checkWardrobes(({ insights: { rankings }, activeItems, listWearDates, countPeriodWears }) => {
-    const expected = activeItems
-      .filter((item) => item.price !== null && countPeriodWears(item) > 0)
-      .map((item) => ({ item, value: item.price! / listWearDates(item).length }))
-      .sort((first, second) => first.value - second.value);
+it('recounts the cost per wear rankings', async () => {
+  await checkWardrobes(
+    ({ insights: { rankings }, activeItems, listWearDates, countPeriodWears }) => {
+      const expected = activeItems
+        .filter((item) => item.price !== null && countPeriodWears(item) > 0)
+        .map((item) => ({ item, value: item.price! / listWearDates(item).length }))
+        .sort((first, second) => first.value - second.value);
 
-    expect(rankings.bestCostPerWear).toMatchObject(expected);
-    expect(rankings.worstCostPerWear).toMatchObject(expected.toReversed());
-  });
+      expect(rankings.bestCostPerWear).toMatchObject(expected);
+      expect(rankings.worstCostPerWear).toMatchObject(expected.toReversed());
+    },
+  );
 });
 
-it('recounts the items not worn for 90 days', () => {
-  checkWardrobes(({ insights: { idleItems }, activeItems, listWearDates }) => {
+it('recounts the items not worn for 90 days', async () => {
+  await checkWardrobes(({ insights: { idleItems }, activeItems, listWearDates }) => {
     const expected = activeItems.filter(
       (item) =>
         listWearDates(item).length > 0 &&
@@ -194,16 +196,16 @@ it('recounts the items not worn for 90 days', () => {
   });
 });
 
-it('recounts the items never worn', () => {
-  checkWardrobes(({ insights, activeItems, listWearDates }) => {
+it('recounts the items never worn', async () => {
+  await checkWardrobes(({ insights, activeItems, listWearDates }) => {
     const expected = activeItems.filter((item) => listWearDates(item).length === 0);
 
     expect(insights.idleItems.neverWorn).toEqual(expected);
   });
 });
 
-it('recounts the items in no outfit', () => {
-  checkWardrobes(({ data, insights, activeItems }) => {
+it('recounts the items in no outfit', async () => {
+  await checkWardrobes(({ data, insights, activeItems }) => {
     const expected = activeItems.filter(({ id }) =>
       data.outfits.every((outfit) => !outfit.itemIds.includes(id)),
     );
@@ -212,8 +214,8 @@ it('recounts the items in no outfit', () => {
   });
 });
 
-it('recounts the wears of a calendar month', () => {
-  checkWardrobes(({ data, listWearDates }) => {
+it('recounts the wears of a calendar month', async () => {
+  await checkWardrobes(({ data, listWearDates }) => {
     const days = data.items.flatMap(listWearDates).filter((day) => day.startsWith('2026-12'));
 
     expect(summariseWears(data, '2026-12').wearCount).toBe(days.length);
