@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type AccessibilityProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import styled from 'styled-components/native';
 import { WHOLE_RECTANGLE, type CropHandle } from '../../domain/imaging/cropEdit';
@@ -43,18 +43,19 @@ export function CropFrame({ crop, liveCrop, size, onNudge }: Props): ReactElemen
       height: height * size.height,
     };
   });
-  // The borders of one view cover everything outside the crop.
+  // A border as thick as the photo is long covers everything outside the crop.
+  const thickness = Math.max(size.width, size.height);
   const shadeStyle = useAnimatedStyle(() => {
     const { x, y, width, height } = liveCrop.get();
     return {
-      borderLeftWidth: x * size.width,
-      borderTopWidth: y * size.height,
-      borderRightWidth: Math.max(0, 1 - x - width) * size.width,
-      borderBottomWidth: Math.max(0, 1 - y - height) * size.height,
+      left: x * size.width - thickness,
+      top: y * size.height - thickness,
+      width: width * size.width + 2 * thickness,
+      height: height * size.height + 2 * thickness,
     };
   });
 
-  function getHandleProps(label: string, handle: CropHandle): AccessibilityProps {
+  function getHandleProps(label: string, handle: CropHandle): ViewProps {
     return {
       accessible: true,
       role: 'img',
@@ -67,7 +68,9 @@ export function CropFrame({ crop, liveCrop, size, onNudge }: Props): ReactElemen
 
   return (
     <View style={size}>
-      <Shade style={[StyleSheet.absoluteFill, shadeStyle]} />
+      <ShadeClip>
+        <Shade style={[{ borderWidth: thickness }, shadeStyle]} />
+      </ShadeClip>
       <Frame style={frameStyle}>
         <Thirds style={VERTICAL_THIRDS} />
         <Thirds style={HORIZONTAL_THIRDS} />
@@ -113,7 +116,13 @@ const HORIZONTAL_THIRDS: ViewStyle = {
   borderBottomWidth: 1,
 };
 
+const ShadeClip = styled.View`
+  flex: 1;
+  overflow: hidden;
+`;
+
 const Shade = styled(Animated.View)`
+  position: absolute;
   border-color: ${PHOTO_OVERLAY_COLOURS.croppedArea};
 `;
 
