@@ -24,7 +24,7 @@ const DATE_STYLES = {
   weekdayInitial: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 export interface Formatters {
   /** Formats a YYYY-MM-DD date. */

@@ -6,7 +6,7 @@ import { addMonths, getFirstDate, getMonth, listMonthDates, splitIntoWeeks } fro
 /** 0 is a day without a wear. */
 export type HeatLevel = 0 | 1 | 2 | 3;
 
-export interface HeatmapCell {
+interface HeatmapCell {
   date: string;
   weekIndex: number;
   dayIndex: number;

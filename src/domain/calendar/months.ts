@@ -53,7 +53,7 @@ export function listMonthDates(month: string): string[] {
 }
 
 /** Returns the index of `date` in a week that starts on `firstWeekday` (0 for Sunday). */
-export function getIndexInWeek(date: string, firstWeekday: number): number {
+function getIndexInWeek(date: string, firstWeekday: number): number {
   return (getWeekday(date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 }
 

@@ -12,7 +12,7 @@ interface Group {
   colourValue?: string;
 }
 
-export interface BreakdownRow extends Group {
+interface BreakdownRow extends Group {
   items: ClothingItem[];
   /** How many of `items` were worn in the period. */
   wornCount: number;

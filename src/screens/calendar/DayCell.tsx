@@ -5,7 +5,7 @@ import { Touchable } from '../../components/Touchable';
 import { getDayOfMonth } from '../../domain/calendar/months';
 import type { CalendarDay } from '../../domain/calendar/monthView';
 import { formatCount, joinParts } from '../../domain/text';
-import { getColour, RADIUS } from '../../theme/tokens';
+import { RADIUS } from '../../theme/tokens';
 import { DayPicture } from './DayPicture';
 
 interface Props {
@@ -59,8 +59,10 @@ const NumberFrame = styled.View<{ $isToday: boolean }>`
   background-color: ${({ theme, $isToday }) => ($isToday ? theme.colours.primary : 'transparent')};
 `;
 
+/** The tile is light in both schemes, so its outline is dark in both. */
 const plannedStyle = css`
-  border: 1.5px dashed ${getColour('primary')};
+  border: 1.5px dashed
+    ${({ theme }) => theme.colours[theme.scheme === 'dark' ? 'onPrimary' : 'primary']};
 `;
 
 export const DayTile = styled.View<{ $status: CalendarDay['status'] }>`

@@ -107,4 +107,6 @@ const Legend = styled(Row)`
 const LegendTile = styled(DayTile)`
   width: 14px;
   border-radius: 4px;
+  border-color: ${getColour('primary')};
+  background-color: transparent;
 `;

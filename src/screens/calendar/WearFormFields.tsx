@@ -23,7 +23,7 @@ interface Props {
   onChange: (changes: WearFormChanges) => void;
 }
 
-const NOTE_STYLE = { maxHeight: 110, textAlignVertical: 'top' } as const;
+const NOTE_STYLE = { minHeight: 68, maxHeight: 110, textAlignVertical: 'top' } as const;
 
 /** The date, and the optional fields behind chips. The date of a trip's day is fixed. */
 export function WearFormFields({ form, errors, onChange }: Props): ReactElement {

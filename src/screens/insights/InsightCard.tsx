@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import styled from 'styled-components/native';
 import { Icon, type IconName } from '../../components/Icon';
+import { IconFrame } from '../../components/IconFrame';
 import { Card, Fill, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { getColour, RADIUS } from '../../theme/tokens';
 
 interface Props {
   icon: IconName;
@@ -42,12 +41,3 @@ export function InsightCard({ icon, title, subtitle, action, children }: Props):
 export function CardHint({ children }: { children: string }): ReactElement {
   return <Text colour="textMuted">{children}</Text>;
 }
-
-const IconFrame = styled.View`
-  width: 34px;
-  height: 34px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${RADIUS.field - 2}px;
-  background-color: ${getColour('surfaceMuted')};
-`;
