@@ -109,7 +109,9 @@ export function BrushOverlay({
           }
         >
           <Svg width={size.width} height={size.height} pointerEvents="none">
-            {preview && <MaskOutline preview={preview} photoWidth={size.width} />}
+            {preview && (
+              <MaskOutline preview={preview} photoWidth={size.width} photoHeight={size.height} />
+            )}
             {pendingStrokes.map((stroke, index) => (
               <Path
                 key={index}

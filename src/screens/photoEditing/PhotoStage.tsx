@@ -31,14 +31,17 @@ export function PhotoStage({
   const [space, setSpace] = useState<Size>({ width: 0, height: 0 });
   const isSideways = rotation % 180 !== 0;
   const rotatedRatio = isSideways ? 1 / aspectRatio : aspectRatio;
-  const width = Math.min(
+  const fittedWidth = Math.min(
     space.width - 2 * STAGE_MARGIN,
     (space.height - 2 * STAGE_MARGIN) * rotatedRatio,
   );
-  const height = width / rotatedRatio;
+  // Even sides centre the rotated photo and its overlay on the same pixels.
+  const [width, height] = [fittedWidth, fittedWidth / rotatedRatio].map(
+    (side) => 2 * Math.floor(side / 2),
+  );
   return (
     <Stage testID="photo-stage" onLayout={({ nativeEvent: { layout } }) => setSpace(layout)}>
-      {width > 0 && (
+      {Math.min(width, height) > 0 && (
         <>
           <Image
             accessible={false}
