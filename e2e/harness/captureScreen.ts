@@ -8,6 +8,15 @@ const BLOCKING_IMPACTS = ['serious', 'critical'];
 /** Longer than any transition. They run in JavaScript, so Playwright cannot fast-forward them. */
 const TRANSITION_TIMEOUT_MS = 450;
 
+/** Runs in the page. A lazy image outside the viewport never loads. */
+function areVisibleImagesLoaded(): boolean {
+  return [...document.images].every((image) => {
+    const { top, left, bottom, right } = image.getBoundingClientRect();
+    const isInViewport = bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
+    return image.complete || !isInViewport;
+  });
+}
+
 async function listAccessibilityFindings(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
@@ -22,8 +31,8 @@ async function listAccessibilityFindings(page: Page): Promise<string[]> {
  * in the page, fails the test without stopping it.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
   await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+  await page.waitForFunction(areVisibleImagesLoaded);
   await page.screenshot({ path: path.join('screenshots', variantName, `${name}.png`) });
   expect.soft(await listAccessibilityFindings(page), `axe findings in ${name}`).toEqual([]);
   expect.soft((await page.pageErrors()).map(String), `page errors before ${name}`).toEqual([]);
