@@ -20,7 +20,6 @@ const PAIR_HARMONIES: [ColourName, ColourName, Harmony][] = [
   ['Blue', 'Orange', 'complement'],
   ['Blue', 'Yellow', 'complement'],
   ['Blue', 'Green', 'complement'],
-  ['Green', 'Pink', 'complement'],
   ['Teal', 'Orange', 'complement'],
   ['Blue', 'Teal', 'dull'],
   ['Blue', 'Purple', 'dull'],

@@ -6,7 +6,7 @@ type Formality = 'smart' | 'sporty' | 'everyday';
 const SMART_PATTERN =
   /heel|blazer|\bsuit\b|silk|satin|velvet|\blace\b(?!-)|blouse|cocktail|evening|brogue|loafer|ballet/i;
 const SPORTY_PATTERN =
-  /jogg|track|\bgym\b|running|hoodie|sweat(shirt|pants)|legging|swim|sport|puffer|trainer|sneaker|clog/i;
+  /jogg|track|\bgym\b|running|hoodie|sweat(shirt|pants)|legging|swim|sport|puffer|quilted|fleece|trainer|sneaker|clog/i;
 
 const estimateFormality = memoiseByIdentity(({ name }: ClothingItem): Formality => {
   if (SPORTY_PATTERN.test(name)) {

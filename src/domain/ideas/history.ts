@@ -6,7 +6,7 @@ import { groupOutfitsByItem } from '../outfits';
 import type { ClothingItem, WearEntry } from '../records';
 import { findByName } from '../text';
 
-export interface PairCount {
+interface PairCount {
   outfitCount: number;
   wearCount: number;
 }

@@ -59,9 +59,9 @@ describe('over 1,000 seeded wardrobes', () => {
   const options = { ...PROPERTY_OPTIONS, numRuns: 1000 };
   const weatherArbitrary = fc.constantFrom(...WEATHERS);
 
-  it('breaks no rule in a first idea, a shuffle or an idea with locked items', () => {
+  it('breaks no rule in a first idea, a shuffle or an idea with locked items', async () => {
     const occasionArbitrary = fc.constantFrom(null, 'work');
-    fc.assert(
+    await fc.assert(
       fc.property(
         createWardrobeArbitrary(4, 50),
         weatherArbitrary,
@@ -81,8 +81,8 @@ describe('over 1,000 seeded wardrobes', () => {
     );
   });
 
-  it('finds an idea whenever one exists, with shoes whenever it can have them', () => {
-    fc.assert(
+  it('finds an idea whenever one exists, with shoes whenever it can have them', async () => {
+    await fc.assert(
       fc.property(createWardrobeArbitrary(4, 25), weatherArbitrary, (data, weather) => {
         const [expected] = enumerateOutfits(data, weather);
         const { idea } = suggest(data, { weather });
@@ -283,6 +283,11 @@ describe('locks and shuffles', () => {
     const items = [tee, jeans, buildGarment('Wool trousers', 'bottoms')];
     const shuffle = { count: 1, previousIds: ['Tee', 'Jeans'] };
     expect(suggestIds(buildData({ items }), { shuffle })).toEqual(['Tee', 'Wool trousers']);
+  });
+
+  it('keeps only the first of two locked tops', () => {
+    const itemIds = suggestIds(data, { lockedIds: ['Shirt', 'Tee'], keptIds: ['Jeans'] });
+    expect(itemIds).toEqual(['Shirt', 'Jeans', 'Loafers']);
   });
 
   it('builds an outfit around a locked accessory', () => {

@@ -3,12 +3,13 @@ import { findById, removeWhere } from '../collections';
 import { toLocalNoon } from '../dates';
 import type { GarmentRole } from '../garments';
 import type { ClothingItem, Weather } from '../records';
+import { createCandidateOrder } from './candidateOrder';
 import {
   completeOutfits,
   createPool,
   indexPieces,
-  iterateCandidates,
   type PieceIndex,
+  listOpenBaseRoles,
   listWearablePieces,
   type Pool,
   type Search,
@@ -23,7 +24,7 @@ import {
   type Scorer,
 } from './scoring';
 import { describeMissingFootwear, describeShortage, type Shortage } from './shortages';
-import { listCommonSeasons, suitsAnySeason, suitsSeason, WEATHER_SEASONS } from './weather';
+import { listCommonSeasons, suitsAnySeason, WEATHER_SEASONS } from './weather';
 
 export interface IdeaRequest extends Conditions {
   weather: Weather;
@@ -43,8 +44,9 @@ export interface Idea {
 
 export type Suggestion = { idea: Idea; shortage?: never } | { idea?: never; shortage: Shortage };
 
-const SHORTLIST_LENGTH = 8;
+const MAX_OUTERWEAR_CANDIDATES = 16;
 const BRANCH_COUNTS = [6, 2, 1, 1];
+const BASE_ROLES: GarmentRole[] = ['top', 'bottom', 'onePiece'];
 const DISPLAY_ORDER: GarmentRole[] = [
   'onePiece',
   'top',
@@ -55,6 +57,13 @@ const DISPLAY_ORDER: GarmentRole[] = [
   'other',
 ];
 
+/** An idea has one piece of each role, and no top or bottom with a one-piece. */
+function isRoleOpen(role: GarmentRole, pieces: Piece[]): boolean {
+  return BASE_ROLES.includes(role)
+    ? listOpenBaseRoles(pieces).some((roles) => roles.includes(role))
+    : pieces.every((piece) => piece.role !== role);
+}
+
 /** Returns the pieces of `itemIds`, without those that conflict with an earlier one. */
 function selectCompatible(
   search: Search,
@@ -64,7 +73,7 @@ function selectCompatible(
   const selected: Piece[] = [];
   for (const itemId of new Set(itemIds)) {
     const piece = piecesById.get(itemId);
-    if (piece && search.scorer.canCombine(piece, selected)) {
+    if (piece && isRoleOpen(piece.role, selected) && search.scorer.canCombine(piece, selected)) {
       const items = [...selected, piece].map(({ item }) => item);
       if (listCommonSeasons(items, WEATHER_SEASONS[search.weather]).length > 0) {
         selected.push(piece);
@@ -72,34 +81,6 @@ function selectCompatible(
     }
   }
   return selected;
-}
-
-/**
- * The result yields a ranked shortlist: the best candidates, and the best of those that have
- * appeared with the first of `pieces`. The rest follow, for when pairing rules reject the shortlist.
- */
-function createCandidateOrder(
-  scorer: Scorer,
-  pool: Pool,
-  piecesById: PieceIndex,
-): Search['orderCandidates'] {
-  return function* orderCandidates(slot, pieces) {
-    const shortlist = new Set<Piece>();
-    for (const piece of iterateCandidates(pool, slot)) {
-      if (shortlist.add(piece).size === SHORTLIST_LENGTH) {
-        break;
-      }
-    }
-    const partnerIds = pieces[0] ? [...scorer.history.getPairCounts(pieces[0].item.id).keys()] : [];
-    partnerIds
-      .flatMap((itemId) => piecesById.get(itemId) ?? [])
-      .filter(({ role, item }) => role === slot.role && suitsSeason(item, slot.season))
-      .sort((first, second) => second.score - first.score)
-      .slice(0, SHORTLIST_LENGTH)
-      .forEach((piece) => shortlist.add(piece));
-    yield* rankAdditions(scorer, pieces, [...shortlist]);
-    yield* [...iterateCandidates(pool, slot)].filter((piece) => !shortlist.has(piece));
-  };
 }
 
 /** Tries each of `fixedPieceSets` in order with shoes, and only then without. */
@@ -125,7 +106,7 @@ function addOptionalOuterwear(scorer: Scorer, pool: Pool, outfit: Piece[]): Piec
   const items = outfit.map(({ item }) => item);
   const seasons = listCommonSeasons(items, WEATHER_SEASONS.mild);
   const candidates = (pool.get('outerwear') ?? [])
-    .slice(0, 2 * SHORTLIST_LENGTH)
+    .slice(0, MAX_OUTERWEAR_CANDIDATES)
     .filter(
       (piece) =>
         piece.score > 0 &&

@@ -9,9 +9,9 @@ export const WEATHER_SEASONS: Record<Weather, readonly Season[]> = {
 };
 
 const UNSUITABLE_NAME_PATTERNS: Record<Weather, RegExp> = {
-  cold: /shorts|sandal|linen|sundress|clog|ballet|swim/i,
-  mild: /shorts|sandal|parka|puffer|sheepskin|swim/i,
-  warm: /jumper|sweat|hood|fleece|wool|velvet|boots?\b|swim/i,
+  cold: /shorts|sandal|linen|sundress|clog|ballet|swim|pyjama|slipper/i,
+  mild: /shorts|sandal|parka|puffer|sheepskin|swim|pyjama|slipper/i,
+  warm: /jumper|sweat|hood|fleece|wool|velvet|boots?\b|swim|pyjama|slipper/i,
 };
 
 export function suitsSeason({ seasons }: ClothingItem, season: Season): boolean {

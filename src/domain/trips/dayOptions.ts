@@ -13,6 +13,7 @@ import {
 } from '../ideas/outfitSearch';
 import { createScorer, scoreOutfit, type Piece } from '../ideas/scoring';
 import { isNameUnsuitable } from '../ideas/weather';
+import { MAX_OUTFIT_ITEMS } from '../limits';
 import type { Trip } from '../records';
 
 export interface DayOption {
@@ -107,7 +108,7 @@ export function listDayOptions(data: AppData, request: DayOptionRequest): DayOpt
   const outfits = [
     ...savedOutfits.flatMap((outfit) => completeOutfits(search, outfit.pieces).slice(0, 2)),
     ...completeOutfits(search, []),
-  ];
+  ].filter((outfit) => outfit.length <= MAX_OUTFIT_ITEMS);
   const suitsOccasion = createOccasionCheck(pool);
   const outfitsByKey = groupByKeys(outfits, (outfit) => [getOutfitKey(outfit)]);
   return [...outfitsByKey].map(([key, [outfit]]) => {

@@ -95,8 +95,8 @@ describe('on generated wardrobes', () => {
       pack({ ...data, trips: [{ ...generatedTrip, occasionIds }] }, style),
     );
 
-  it('plans only outfits that break no rule', () => {
-    fc.assert(
+  it('plans only outfits that break no rule', async () => {
+    await fc.assert(
       fc.property(packedArbitrary, (data) => {
         const outfits = listDayItems(data).filter((outfit) => outfit.length > 0);
         expect(
@@ -107,8 +107,8 @@ describe('on generated wardrobes', () => {
     );
   });
 
-  it('plans no top on two days in a row', () => {
-    fc.assert(
+  it('plans no top on two days in a row', async () => {
+    await fc.assert(
       fc.property(packedArbitrary, (data) => {
         const days = listDayItems(data);
         expect(days.slice(1).filter((day, index) => sharesTop(days[index], day))).toEqual([]);
@@ -117,8 +117,8 @@ describe('on generated wardrobes', () => {
     );
   });
 
-  it('is within one item of the brute-force optimum', () => {
-    fc.assert(
+  it('is within one item of the brute-force optimum', async () => {
+    await fc.assert(
       fc.property(
         createWardrobeArbitrary(8, 12),
         tripArbitrary,
@@ -147,6 +147,32 @@ describe('on generated wardrobes', () => {
         },
       ),
       { ...PROPERTY_OPTIONS, numRuns: 300 },
+    );
+  });
+
+  it('is within one item of the brute-force optimum for two occasions', async () => {
+    const occasionIds = ['work', 'dinner'];
+    await fc.assert(
+      fc.property(createWardrobeArbitrary(10, 12), tripArbitrary, (wardrobe, generatedTrip) => {
+        const data = pack({ ...wardrobe, trips: [{ ...generatedTrip, occasionIds }] });
+        const outfits = enumerateOutfits(wardrobe, generatedTrip.weather);
+        const outfitsByOccasion = occasionIds.map((occasionId) => {
+          const savedIds = wardrobe.outfits
+            .filter((outfit) => outfit.occasionId === occasionId)
+            .flatMap((outfit) => outfit.itemIds);
+          return outfits.filter((outfit) => outfit.every(({ id }) => savedIds.includes(id)));
+        });
+        const days = listDayItems(data);
+        const optimum = findOptimalItemCount(
+          wardrobe.items,
+          days.map((_, index) => outfitsByOccasion[index % 2]),
+        );
+        fc.pre(optimum < Infinity);
+
+        expect(days).not.toContainEqual([]);
+        expect(listTripItems(data, generatedTrip).length).toBeLessThanOrEqual(optimum + 1);
+      }),
+      PROPERTY_OPTIONS,
     );
   });
 });

@@ -2,7 +2,6 @@ import type { AppData, ChangeContext } from '../appData';
 import { findById } from '../collections';
 import { createOccasionMatcher } from '../ideas/history';
 import type { Piece } from '../ideas/scoring';
-import { MAX_OUTFIT_ITEMS } from '../limits';
 import type { Trip, WearEntry } from '../records';
 import { listDayOptions } from './dayOptions';
 import { chooseDayOptions, type PackingStyle } from './packingSearch';
@@ -71,7 +70,7 @@ export function packTrip(
       id: generateId(),
       date: days[openIndexes[openIndex]].date,
       status: 'planned',
-      itemIds: option.pieces.map(({ item }) => item.id).slice(0, MAX_OUTFIT_ITEMS),
+      itemIds: option.pieces.map(({ item }) => item.id),
       outfitId: option.outfitId,
       tripId,
       note: null,

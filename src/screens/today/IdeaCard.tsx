@@ -107,6 +107,9 @@ export function IdeaCard({ title, idea, session, anchorId }: Props): ReactElemen
           }}
         />
       </Row>
+      <Text variant="caption" colour="textMuted" isCentred>
+        Tap a piece to swap it, or its lock to keep it.
+      </Text>
       {swappedItem && (
         <SwapSheet
           item={swappedItem}

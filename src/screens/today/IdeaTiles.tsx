@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { Icon } from '../../components/Icon';
 import { ItemThumbnail } from '../../components/items/ItemThumbnail';
 import { Column } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import type { ClothingItem } from '../../domain/records';
-import { getColour, MIN_TOUCH_SIZE, RADIUS } from '../../theme/tokens';
+import { getColour, MIN_TOUCH_SIZE, RADIUS, type ColourToken } from '../../theme/tokens';
 
 interface Props {
   items: ClothingItem[];
@@ -19,6 +19,18 @@ interface Props {
 
 const ENTERING = FadeIn.duration(180);
 
+/** A tile is light in both schemes, so a locked mark is dark in both. */
+const LOCK_COLOURS = {
+  light: {
+    locked: { fill: 'primary', icon: 'onPrimary' },
+    unlocked: { fill: 'surface', icon: 'textMuted' },
+  },
+  dark: {
+    locked: { fill: 'surface', icon: 'primary' },
+    unlocked: { fill: 'textPrimary', icon: 'outline' },
+  },
+} as const;
+
 /** Three items are one large tile and two small ones; other counts fill one or two rows. */
 export function IdeaTiles({
   items,
@@ -27,8 +39,11 @@ export function IdeaTiles({
   onPressItem,
   onToggleLock,
 }: Props): ReactElement {
+  const { scheme } = useTheme();
+
   function renderTile(item: ClothingItem): ReactElement {
     const isLocked = lockedIds.includes(item.id);
+    const lockColours = LOCK_COLOURS[scheme][isLocked ? 'locked' : 'unlocked'];
     const isAnchor = item.id === anchorId;
     const picture = (
       <Picture entering={ENTERING}>
@@ -36,11 +51,11 @@ export function IdeaTiles({
       </Picture>
     );
     const lockMark = (
-      <Mark $isFilled={isLocked}>
+      <Mark $fill={lockColours.fill}>
         <Icon
           name={isLocked ? 'lock-closed' : 'lock-open-outline'}
-          size={15}
-          colour={isLocked ? 'onPrimary' : 'textMuted'}
+          size={14}
+          colour={lockColours.icon}
         />
       </Mark>
     );
@@ -56,11 +71,6 @@ export function IdeaTiles({
       <Tile key={item.id}>
         <SwapTarget aria-label={`Swap ${item.name}`} onPress={() => onPressItem(item.id)}>
           {picture}
-          {!isLocked && (
-            <SwapMark $isFilled={false}>
-              <Icon name="swap-horizontal" size={15} colour="textMuted" />
-            </SwapMark>
-          )}
         </SwapTarget>
         <LockTarget
           role="checkbox"
@@ -132,8 +142,8 @@ const CORNER_STYLE = `
   right: 0;
   width: ${MIN_TOUCH_SIZE}px;
   height: ${MIN_TOUCH_SIZE}px;
-  align-items: center;
-  justify-content: center;
+  align-items: flex-end;
+  padding: 5px;
 `;
 
 const LockTarget = styled(Touchable)`
@@ -144,17 +154,11 @@ const AnchorCorner = styled.View`
   ${CORNER_STYLE}
 `;
 
-const Mark = styled.View<{ $isFilled: boolean }>`
-  width: 30px;
-  height: 30px;
+const Mark = styled.View<{ $fill: ColourToken }>`
+  width: 28px;
+  height: 28px;
   align-items: center;
   justify-content: center;
   border-radius: ${RADIUS.full}px;
-  background-color: ${({ theme, $isFilled }) => theme.colours[$isFilled ? 'primary' : 'surface']};
-`;
-
-const SwapMark = styled(Mark)`
-  position: absolute;
-  right: 7px;
-  bottom: 7px;
+  background-color: ${({ theme, $fill }) => theme.colours[$fill]};
 `;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Collage } from '../../components/outfits/Collage';
+import { Collage, MAX_THUMBNAILS } from '../../components/outfits/Collage';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { GridCaption, TILE_FRAMES } from '../../components/tileFrames';
@@ -8,7 +8,7 @@ import { findById, resolveIds } from '../../domain/collections';
 import { formatDaysAgo } from '../../domain/formatters';
 import { getOutfitBackground } from '../../domain/outfits';
 import type { WearEntry } from '../../domain/records';
-import { formatCount } from '../../domain/text';
+import { formatCount, joinParts } from '../../domain/text';
 import { getWornEntries } from '../../domain/wearHistory';
 import { useAppData } from '../../hooks/useAppData';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -40,14 +40,16 @@ function WearTile({ entry, today }: { entry: WearEntry; today: string }): ReactE
   const allItems = useAppData((data) => data.items);
   const outfit = useAppData((data) => findById(data.outfits, entry.outfitId));
   const items = resolveIds(allItems, entry.itemIds);
+  const hiddenCount = items.length - MAX_THUMBNAILS;
   const dateLabel = formatDaysAgo(entry.date, today);
   const name = outfit?.name ?? formatCount(items.length, 'item');
   return (
     <Frame
-      aria-label={`${dateLabel}, ${name}`}
+      aria-label={joinParts([dateLabel, name, hiddenCount > 0 && `+${hiddenCount} more`])}
+      // Reversed, so that the date comes first in reading order and the collage first on screen.
+      style={{ flexDirection: 'column-reverse' }}
       onPress={() => navigation.navigate('WearEditor', { date: entry.date, entryId: entry.id })}
     >
-      <Collage items={items} background={outfit && getOutfitBackground(outfit)} />
       <GridCaption>
         <Text variant="label" numberOfLines={1}>
           {dateLabel}
@@ -56,6 +58,7 @@ function WearTile({ entry, today }: { entry: WearEntry; today: string }): ReactE
           {name}
         </Text>
       </GridCaption>
+      <Collage items={items} background={outfit && getOutfitBackground(outfit)} />
     </Frame>
   );
 }

@@ -3,6 +3,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { listEntriesOn } from '../../domain/wearHistory';
 import { useAppData } from '../../hooks/useAppData';
 import { useUpdateSettings } from '../../hooks/useCommit';
+import { useIsFirstRender } from '../../hooks/useIsFirstRender';
 import { useToday } from '../../hooks/useToday';
 import { WearEntryCard } from '../calendar/WearEntryCard';
 import { IdeaPanel } from './IdeaPanel';
@@ -13,6 +14,7 @@ export function TodaySegment(): ReactElement {
   const wears = useAppData((data) => data.wears);
   const weather = useAppData((data) => data.settings.weather);
   const updateSettings = useUpdateSettings();
+  const isFirstRender = useIsFirstRender();
   return (
     <ScrollBody>
       {listEntriesOn(wears, today).map((entry) => (
@@ -23,7 +25,7 @@ export function TodaySegment(): ReactElement {
         weather={weather}
         onWeatherChange={(nextWeather) => updateSettings({ weather: nextWeather })}
       />
-      <RecentWears today={today} />
+      {!isFirstRender && <RecentWears today={today} />}
     </ScrollBody>
   );
 }

@@ -44,6 +44,8 @@ export function useIdeaSession(weather: Weather, initialLockedIds: string[]): Id
   );
   const suggestion = useMemo(() => suggestIdea(data, request), [data, request]);
   const itemIds = suggestion.idea?.items.map(({ id }) => id) ?? [];
+  // A locked item leaves the idea when it becomes unavailable or does not suit the weather.
+  const shownLockedIds = lockedIds.filter((id) => itemIds.includes(id));
   const keepItems = (): void => setProgress({ scope, shuffle, keptIds: itemIds });
 
   return {
@@ -57,18 +59,18 @@ export function useIdeaSession(weather: Weather, initialLockedIds: string[]): Id
       setProgress({ scope });
     },
     toggleLock: (itemId) => {
-      setLockedIds(toggleValue(lockedIds, itemId));
+      setLockedIds(toggleValue(shownLockedIds, itemId));
       keepItems();
     },
     unlockAll: () => setLockedIds(initialLockedIds),
     shuffle: () => {
-      setLockedIds(lockedIds.filter((id) => itemIds.includes(id)));
+      setLockedIds(shownLockedIds);
       setProgress({ scope, shuffle: { count: (shuffle?.count ?? 0) + 1, previousIds: itemIds } });
     },
     replaceItem: (itemId, replacementId) => {
       const replaceIn = (ids: string[]): string[] =>
         ids.flatMap((id) => (id === itemId ? (replacementId ?? []) : id));
-      setLockedIds(replaceIn(lockedIds));
+      setLockedIds(replaceIn(shownLockedIds));
       setProgress({ scope, shuffle, keptIds: replaceIn(itemIds) });
     },
   };

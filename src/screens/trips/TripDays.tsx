@@ -44,8 +44,8 @@ export function TripDays({ trip }: { trip: Trip }): ReactElement {
       ListHeaderComponent={
         <Column $gap={10}>
           <Column $gap={4}>
-            <Text variant="title" role="heading" aria-live="polite">
-              {formatTripSummary(data, trip)}
+            <Text variant="title" role="heading">
+              {trip.name}
             </Text>
             <Text colour="textMuted">{formatTripDates(formatters, trip)}</Text>
             <Row $gap={6} $wraps>
@@ -55,6 +55,9 @@ export function TripDays({ trip }: { trip: Trip }): ReactElement {
               ))}
             </Row>
           </Column>
+          <Text variant="section" role="heading" aria-live="polite" style={{ marginTop: 4 }}>
+            {formatTripSummary(data, trip)}
+          </Text>
           <PackCard trip={trip} />
         </Column>
       }

@@ -29,7 +29,10 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
   return (
     <Screen
       header={
-        <StackHeader title={trip.name} onBack={navigation.goBack}>
+        <StackHeader
+          title={view === 'checklist' ? trip.name : undefined}
+          onBack={navigation.goBack}
+        >
           <IconButton
             icon="create-outline"
             label="Edit"
