@@ -8,6 +8,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'bench', testDir: 'bench/screens', timeout: 900_000 },
   ],
   // Concurrent runs would otherwise delete each other's results.
   outputDir: `test-results/${(process.env.RESULTS_ID ??= String(process.pid))}`,
