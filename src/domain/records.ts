@@ -23,8 +23,13 @@ export const ITEM_SORTS = [
   'costPerWear',
 ] as const;
 
+const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d/;
+
 const id = v.string();
-export const timestampSchema = v.pipe(v.string(), v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d/));
+export const timestampSchema = v.pipe(
+  v.string(),
+  v.check((text) => TIMESTAMP_PATTERN.test(text) && !Number.isNaN(Date.parse(text))),
+);
 const localDate = v.pipe(v.string(), v.isoDate());
 const price = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_PRICE));
 const flag = v.optional(v.boolean(), false);

@@ -177,6 +177,14 @@ describe('a refused file', () => {
       'invalidData',
       () => replaceEntries({ 'data/items.json': encodeJson([escapingItem]) }),
     ],
+    [
+      'text that is not UTF-8',
+      'invalidData',
+      () =>
+        replaceEntries({
+          'data/items.json': Buffer.from(JSON.stringify([buildItem({ name: 'Été' })]), 'latin1'),
+        }),
+    ],
     ['an absent collection', 'missingEntry', () => replaceEntries({ 'data/wears.json': null })],
     ['an absent photo', 'missingEntry', () => replaceEntries({ 'photos/tee.jpg': null })],
     ['a parent path', 'unexpectedEntry', () => replaceEntries({ 'photos/../../a.jpg': bytes })],

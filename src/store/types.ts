@@ -1,7 +1,7 @@
 import type { AppData, Change } from '../domain/appData';
 import type { BackupActions } from './backupTypes';
 
-export type StartupStatus = 'loading' | 'ready' | 'readFailed' | 'newerVersion';
+type StartupStatus = 'loading' | 'ready' | 'readFailed' | 'newerVersion';
 
 export type WriteResult = { ok: true } | { ok: false; error: unknown };
 

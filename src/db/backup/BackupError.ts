@@ -4,7 +4,7 @@ export type BackupFailure =
   | 'truncated'
   | 'badChecksum'
   | 'damagedArchive'
-  | 'encrypted'
+  | 'unsupportedPacking'
   | 'newerFormat'
   | 'missingEntry'
   | 'unexpectedEntry'

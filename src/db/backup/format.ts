@@ -20,10 +20,7 @@ export const manifestHeaderSchema = v.object({
 
 export const manifestSchema = v.object({
   ...manifestHeaderSchema.entries,
-  createdAt: v.pipe(
-    timestampSchema,
-    v.check((timestamp) => !Number.isNaN(Date.parse(timestamp))),
-  ),
+  createdAt: timestampSchema,
   /** The storage keys that have a file in the data directory. */
   keys: v.array(v.string()),
   /** The referenced photos that could not be read from the device. */

@@ -5,7 +5,7 @@ import { isPhotoPath } from '../locations';
 import { migrateData, NewerVersionError } from '../migrations';
 import { collectPhotoPaths } from '../photoFiles';
 import { repairReferences } from '../repairReferences';
-import { DATA_KEYS, parseJson, type RawData } from '../serialise';
+import { DATA_KEYS, type RawData } from '../serialise';
 import { validateData } from '../validateData';
 import { BackupError } from './BackupError';
 import type { Job } from './createJob';
@@ -40,7 +40,11 @@ export interface OpenBackup {
 async function readJson(archive: ArchiveReader, { name }: ArchiveEntry): Promise<unknown> {
   let value: unknown;
   await archive.readEntries([name], async (_name, bytes) => {
-    value = parseJson(new TextDecoder().decode(bytes));
+    try {
+      value = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+    } catch (cause) {
+      throw new BackupError('invalidData', { path: name, cause });
+    }
   });
   return value;
 }

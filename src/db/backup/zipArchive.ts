@@ -1,5 +1,15 @@
 /** The only module that imports zip.js. It avoids the classes that need a full `Blob`. */
-import * as zip from '@zip.js/zip.js/index-native.cjs';
+import {
+  ERR_ENCRYPTED,
+  ERR_EOCDR_NOT_FOUND,
+  ERR_INVALID_CRC32,
+  ERR_UNSUPPORTED_COMPRESSION,
+  Reader,
+  Uint8ArrayWriter,
+  ZipReader,
+  ZipWriter,
+  type Entry,
+} from '@zip.js/zip.js/index-native.cjs';
 import type { DocumentReader, DocumentWriter } from '../../services/DocumentPicker';
 import { BackupError, toBackupError, type BackupFailure } from './BackupError';
 import type { Job } from './createJob';
@@ -12,9 +22,10 @@ const CODEC_OPTIONS = { useWebWorkers: false, useCompressionStream: false };
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 
 const FAILURES_BY_MESSAGE: Partial<Record<string, BackupFailure>> = {
-  [zip.ERR_EOCDR_NOT_FOUND]: 'truncated',
-  [zip.ERR_INVALID_CRC32]: 'badChecksum',
-  [zip.ERR_ENCRYPTED]: 'encrypted',
+  [ERR_EOCDR_NOT_FOUND]: 'truncated',
+  [ERR_INVALID_CRC32]: 'badChecksum',
+  [ERR_ENCRYPTED]: 'unsupportedPacking',
+  [ERR_UNSUPPORTED_COMPRESSION]: 'unsupportedPacking',
 };
 
 export interface ArchiveEntry {
@@ -42,7 +53,7 @@ export interface ArchiveWriter {
 type ByteSource = Pick<DocumentReader, 'size' | 'read'>;
 
 /** Yields to the UI between chunks. */
-class DocumentSource extends zip.Reader<null> {
+class DocumentSource extends Reader<null> {
   private readonly document: ByteSource;
   private readonly job: Job;
 
@@ -76,9 +87,9 @@ function throwBackupError(error: unknown, path?: string): never {
 async function visitEntries(
   source: DocumentSource,
   job: Job,
-  visit: (entry: zip.Entry) => Promise<'continue' | 'stop'>,
+  visit: (entry: Entry) => Promise<'continue' | 'stop'>,
 ): Promise<void> {
-  const entries = new zip.ZipReader(source, {
+  const entries = new ZipReader(source, {
     ...CODEC_OPTIONS,
     checkCrc32: true,
     // The caller accepts only the exact paths of the format, and names any other in its error.
@@ -126,7 +137,7 @@ export async function openArchive(document: DocumentReader, job: Job): Promise<A
       return visitEntries(source, job, async (entry) => {
         if (!entry.directory && unreadNames.delete(entry.filename)) {
           const bytes = await entry
-            .getData(new zip.Uint8ArrayWriter())
+            .getData(new Uint8ArrayWriter())
             .catch((error: unknown) => throwBackupError(error, entry.filename));
           await onEntry(entry.filename, bytes);
         }
@@ -138,7 +149,7 @@ export async function openArchive(document: DocumentReader, job: Job): Promise<A
 
 export function createArchiveWriter(document: DocumentWriter, date: Date, job: Job): ArchiveWriter {
   const output = new WritableStream<Uint8Array>({ write: (bytes) => document.write(bytes) });
-  const writer = new zip.ZipWriter(output, {
+  const writer = new ZipWriter(output, {
     ...CODEC_OPTIONS,
     // Photos are compressed already.
     level: 0,

@@ -14,7 +14,7 @@ import { describeMissingPhotos } from './messages';
 
 const COUNTERS: Record<string, (data: AppData) => number> = {
   Items: (data) => data.items.length,
-  'Items with a photo': (data) => data.items.filter((item) => item.photoUri !== null).length,
+  'With a photo': (data) => data.items.filter((item) => item.photoUri !== null).length,
   Outfits: (data) => data.outfits.length,
   'Calendar entries': (data) => data.wears.length,
   Trips: (data) => data.trips.length,
@@ -48,6 +48,7 @@ export function RestoreSheet({ contents, onAnswer }: Props): ReactElement {
       <Text colour="textMuted">
         {`It was made on ${formatTimestamp(contents.createdAt)}. It replaces everything in Cedar on this device, and you can't undo that.`}
       </Text>
+      {missingPhotos && <Notice icon="image-outline" colour="warning" message={missingPhotos} />}
       <RowGroup>
         <TableRow aria-hidden>
           <Fill />
@@ -71,7 +72,7 @@ export function RestoreSheet({ contents, onAnswer }: Props): ReactElement {
           />
         ))}
       </RowGroup>
-      {missingPhotos && <Notice icon="image-outline" colour="warning" message={missingPhotos} />}
+      <Button label="Cancel" variant="secondary" onPress={() => onAnswer(false)} />
     </Sheet>
   );
 }

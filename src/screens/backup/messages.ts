@@ -21,7 +21,8 @@ export function describeFailure({ failure, path, missingBytes = 0 }: BackupError
     truncated: 'The file is cut short. Copy it to this device again.',
     badChecksum: `The file is damaged: ${entry} doesn't match its checksum. Try another copy.`,
     damagedArchive: "The file is damaged and can't be unpacked. Try another copy.",
-    encrypted: 'The file is protected by a password. Pack it again without one.',
+    unsupportedPacking:
+      'The file has a password or an unusual kind of compression. Pack it again as a plain ZIP file.',
     newerFormat: 'This backup is from a newer version of Cedar. Update the app first.',
     missingEntry: `The backup is incomplete: ${entry} is missing. Try another copy.`,
     unexpectedEntry: `The file contains ${entry}, which doesn't belong in a Cedar backup.`,
