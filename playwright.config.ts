@@ -1,6 +1,9 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium, PREVIEW_PORT, SERVE_PREVIEW_COMMAND } from './e2e/harness/environment';
+import { findChromium } from './e2e/harness/environment';
 import { variant } from './e2e/harness/variants';
+
+/** The port of the `serve:preview` script. */
+const PREVIEW_PORT = 8095;
 
 const previewUrl = process.env.PREVIEW_URL;
 
@@ -10,7 +13,7 @@ export default defineConfig({
     { name: 'screenshots', testDir: 'e2e/screenshots' },
     { name: 'bench', testDir: 'bench/screens', timeout: 900_000 },
   ],
-  // Concurrent runs would otherwise delete each other's results.
+  // Concurrent runs would otherwise delete each other's results. Workers inherit the variable.
   outputDir: `test-results/${(process.env.RESULTS_ID ??= String(process.pid))}`,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
@@ -31,7 +34,7 @@ export default defineConfig({
   webServer: previewUrl
     ? undefined
     : {
-        command: `npm run build:preview && ${SERVE_PREVIEW_COMMAND}`,
+        command: 'npm run build:preview && npm run serve:preview',
         port: PREVIEW_PORT,
         env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NO_UPDATE_CHECK: '1' },
         timeout: 600_000,

@@ -3,7 +3,7 @@ import type { ColourName } from '../../src/domain/colours';
 import type { Season } from '../../src/domain/records';
 
 export const COLD_SEASONS: Season[] = ['autumn', 'winter'];
-export const COOL_SEASONS: Season[] = ['spring', 'autumn', 'winter'];
+const COOL_SEASONS: Season[] = ['spring', 'autumn', 'winter'];
 export const WARM_SEASONS: Season[] = ['spring', 'summer'];
 
 export interface CategoryTemplate {

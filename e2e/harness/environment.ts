@@ -1,9 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-export const PREVIEW_PORT = 8095;
-export const SERVE_PREVIEW_COMMAND = `npx serve dev/dist --listen tcp://localhost:${PREVIEW_PORT}`;
-
 /** The date on which the preview's clock starts. It is a Sunday. */
 export const TODAY = '2027-01-10';
 
@@ -13,7 +10,7 @@ const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
+    .flatMap((directory: string) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (executablePath === undefined) {
     throw new Error(`CHROMIUM_PATH is not set, and PATH has none of ${CHROMIUM_NAMES.join(', ')}`);

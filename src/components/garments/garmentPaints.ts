@@ -12,7 +12,7 @@ interface Paint {
 /** Materials look the same in every theme, so their colours are not theme tokens. */
 const MATERIALS = {
   undyed: '#C4AD8D',
-  shade: '#21170F',
+  shade: '#17110D',
   highlight: '#FFFFFF',
   rubber: '#F8F4EB',
   rubberOutline: '#A89F90',
@@ -62,7 +62,7 @@ export function getGarmentPaints(colour: string | null): Record<PaintName, Paint
     fabric: { ...outline, fill: fabric },
     trim: { ...outline, fill: isDark ? lighten(0.05) : darken(0.05) },
     lining: { ...outline, fill: darken(isDark ? 0.6 : 0.26) },
-    shadow: { fill: MATERIALS.shade, fillOpacity: isDark ? 0.36 : 0.1 },
+    shadow: { fill: MATERIALS.shade, fillOpacity: isDark ? 0.24 : 0.1 },
     seam,
     stitch: { ...seam, strokeWidth: 0.9, strokeDasharray: '2.4 2.6' },
     knit: { ...seam, stroke: isDark ? lighten(0.12) : darken(0.15) },
