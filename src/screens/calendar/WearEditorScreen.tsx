@@ -19,6 +19,7 @@ import { useAppData } from '../../hooks/useAppData';
 import { useCommit } from '../../hooks/useCommit';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useIsFirstRender } from '../../hooks/useIsFirstRender';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
@@ -39,6 +40,7 @@ export function WearEditorScreen({ navigation, route }: ScreenProps<'WearEditor'
   const { form, isDirty, changeForm, toggleItem, selectOutfit } = useWearForm(route.params);
   const { items, outfits } = useAppData((data) => data);
   const today = useToday();
+  const isFirstRender = useIsFirstRender();
   const commit = useCommit();
   const exit = useDiscardGuard(isDirty);
   const formRef = useRef<ScrollViewInstance>(null);
@@ -77,13 +79,14 @@ export function WearEditorScreen({ navigation, route }: ScreenProps<'WearEditor'
           onChange={setPickerName}
         />
       </SwitchBar>
-      {pickerName === 'items' ? (
+      {!isFirstRender && pickerName === 'items' && (
         <ItemPicker
           selectedIds={form.itemIds}
           onToggle={toggleItem}
           onSearchFocusChange={setIsSearching}
         />
-      ) : (
+      )}
+      {!isFirstRender && pickerName === 'outfits' && (
         <OutfitPicker
           selectedId={outfitId}
           onSelect={selectOutfit}

@@ -74,18 +74,18 @@ function InsightCards({ period }: { period: Period }): ReactElement {
   return (
     <ScrollBody contentContainerStyle={{ gap: 12, paddingBottom: insets.bottom + GUTTER }}>
       <OverviewCard insights={insights} />
-      <TimelineCard
-        key={`wears-${period}`}
-        icon="calendar-outline"
-        title="Wears"
-        listTitle="Worn"
-        period={period}
-        bars={insights.wearBars}
-        formatValue={formatNumber}
-        emptyHint="Log outfits in the Calendar, on the Outfits tab, to see your wears over time."
-      />
       {!isFirstRender && (
         <>
+          <TimelineCard
+            key={`wears-${period}`}
+            icon="calendar-outline"
+            title="Wears"
+            listTitle="Worn"
+            period={period}
+            bars={insights.wearBars}
+            formatValue={formatNumber}
+            emptyHint="Log outfits in the Calendar, on the Outfits tab, to see your wears over time."
+          />
           <BreakdownCard breakdowns={insights.breakdowns} />
           <MostWornCard rankings={rankings} />
           <CostPerWearCard rankings={rankings} />
