@@ -3,5 +3,4 @@ export { rankColours } from './rankColours';
 export { CUTOUT_SIZE, renderCutout } from './renderCutout';
 export { forEachRow, runTask, TaskCancelledError, type Task } from './task';
 export { hasTransparency } from './transparency';
-export { trimTransparentMargins } from './trim';
 export type { BrushStroke, CropEdit, GarmentMask, Mask, RgbaImage } from './types';

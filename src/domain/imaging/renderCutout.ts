@@ -9,11 +9,12 @@ export const CUTOUT_SIZE = 1024;
 /** At this RGB distance between garment and background, colour has half of its influence. */
 const HALF_TRUST_CONTRAST = 40;
 /** The largest share of a pixel's opacity that its colour decides. The mask decides the rest. */
-const COLOUR_INFLUENCE = 0.5;
-/** The estimates that map to fully transparent and fully opaque. Their midpoint lies inside the
- * garment, which keeps the background out of the soft edge. */
-const TRANSPARENT_BELOW = 0.45;
-const OPAQUE_ABOVE = 0.8;
+const COLOUR_INFLUENCE = 0.4;
+/** The opacity rises between these two estimates, so the soft edge lies inside the garment. */
+const TRANSPARENT_BELOW = 0.48;
+const OPAQUE_ABOVE = 0.85;
+/** The tint is 0 inside the garment and complete where the mask covers two thirds of a pixel. */
+const TINT_SLOPE = 3;
 
 /**
  * Returns the garment in `image` on a transparent background, trimmed to its bounds, or null when
@@ -67,7 +68,7 @@ function interpolate(values: Float32Array, { width, height }: Size, x: number, y
 
 /**
  * Treats the pixel at `offset` as a mix of the garment and background colours. The garment's share
- * refines the opacity `prior`, and the background's share is replaced, which removes the halo.
+ * refines the opacity `prior`. Tinting the pixel with the garment's colour removes the halo.
  */
 function matteEdgePixel(
   input: Uint8Array,
@@ -88,10 +89,10 @@ function matteEdgePixel(
   const estimate = prior + COLOUR_INFLUENCE * trust * (garmentShare - prior);
   const opacity = clamp((estimate - TRANSPARENT_BELOW) / (OPAQUE_ABOVE - TRANSPARENT_BELOW), 1);
   if (opacity > 0) {
-    const spill = trust * (1 - garmentShare) * clamp(2 * (1 - prior), 1);
+    const tint = trust * clamp(TINT_SLOPE * (1 - prior), 1);
     for (let channel = 0; channel < 3; channel++) {
-      const correction = spill * (garment[channel] - background[channel]);
-      output[offset + channel] = clamp(input[offset + channel] + correction, 255);
+      const value = input[offset + channel];
+      output[offset + channel] = value + tint * (garment[channel] - value);
     }
     output[offset + 3] = opacity * input[offset + 3];
   }

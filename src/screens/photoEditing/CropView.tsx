@@ -22,7 +22,7 @@ export function CropView(props: Props): ReactElement {
   const [edit, setEdit] = useState(initialEdit);
   return (
     <PhotoToolScreen
-      title="Crop and rotate"
+      title="Crop"
       isDirty={!isSameEdit(edit, initialEdit)}
       onDone={() => onDone(edit)}
       onCancel={onCancel}
