@@ -26,7 +26,7 @@ import { requireReadable } from './importPhoto';
 import { readPixels, type ProfiledImage } from './readPixels';
 
 /** Decoding dominates the time of a cut-out and is linear in this pixel count. */
-const MAX_CUTOUT_PIXELS = 400_000;
+const MAX_CUTOUT_PIXELS = 320_000;
 
 /** The mask pixels kept around the garment, from which the edge model samples the background. */
 const REGION_MARGIN = 6;

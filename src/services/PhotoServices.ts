@@ -44,7 +44,7 @@ export interface ImageProcessor {
   clearCache: () => Promise<void>;
 }
 
-export interface ImageClipboard {
+interface ImageClipboard {
   /** Returns a PNG data URI, or null when there is no image or the user refuses the paste. */
   readImage: () => Promise<string | null>;
 }

@@ -11,7 +11,7 @@ import type { FakeFiles } from './FakeFiles';
 const PNG_DATA_URI_PREFIX = 'data:image/png;base64,';
 
 /** Each call of the camera or the gallery takes the next queued response, or is cancelled. */
-export interface FakePhotoPicker extends PhotoPicker {
+interface FakePhotoPicker extends PhotoPicker {
   /** Queues one response that returns `images` as temporary files. */
   queueImages: (...images: Uint8Array[]) => void;
   /** Queues a response that never arrives. After a relaunch, `images` are the pending result. */

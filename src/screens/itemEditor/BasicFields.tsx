@@ -44,7 +44,7 @@ export function BasicFields({ control }: { control: ItemFormControl }): ReactEle
           field="colour"
           control={control}
           value={colour}
-          placeholder="Tap a swatch or type your own"
+          placeholder="Pick or type one"
           returnKeyType="done"
           selectTextOnFocus={form.colour === null}
         />

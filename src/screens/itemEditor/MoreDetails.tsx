@@ -126,7 +126,7 @@ function TagsField({ control }: Props): ReactElement {
         label="Tags"
         field="newTag"
         control={control}
-        placeholder="Type a tag, then press return"
+        placeholder="Add a tag"
         submitBehavior="submit"
         onSubmitEditing={() => addTypedTag(form.newTag)}
       />

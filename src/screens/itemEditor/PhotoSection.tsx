@@ -7,6 +7,7 @@ import { ItemThumbnail } from '../../components/items/ItemThumbnail';
 import { Card, Column, Row } from '../../components/layout';
 import { ActionSheet, type SheetAction } from '../../components/overlays/ActionSheet';
 import { Text } from '../../components/Text';
+import { ToolbarButton } from '../../components/ToolbarButton';
 import { resolveColour, selectCutout } from '../../domain/itemSuggestions';
 import { isTransparentPhoto } from '../../photos/draftFiles';
 import { getColour, RADIUS } from '../../theme/tokens';
@@ -70,7 +71,7 @@ export function PhotoSection({ control, jobs, sources, onAddSeveral }: Props): R
     <Column $gap={12}>
       {photoUri === null && jobs.stage === null ? (
         <EmptyCard>
-          <ItemThumbnail item={appearance} size={104} />
+          <ItemThumbnail item={appearance} size={96} />
           <EmptyActions $gap={4}>
             <Button label="Add photo" icon="camera-outline" onPress={() => setIsSheetOpen(true)} />
             {onAddSeveral && (
@@ -97,17 +98,15 @@ export function PhotoSection({ control, jobs, sources, onAddSeveral }: Props): R
             />
           )}
           {photoUri !== null && (
-            <Tools $gap={0} $wraps>
+            <Row>
               <CropButton photoPath={photoUri} uncroppedUri={uncroppedUri} jobs={jobs} />
               {canCutOut && <TouchUpButton photoPath={photoUri} jobs={jobs} />}
-              <Button
+              <ToolbarButton
                 label="Change"
                 icon="camera-outline"
-                variant="text"
-                isCompact
                 onPress={() => setIsSheetOpen(true)}
               />
-            </Tools>
+            </Row>
           )}
         </Card>
       )}
@@ -139,7 +138,7 @@ const EmptyCard = styled(Card)`
   flex-wrap: wrap;
   align-items: center;
   justify-content: center;
-  gap: 16px;
+  gap: 12px;
 `;
 
 const EmptyActions = styled(Column)`
@@ -153,10 +152,6 @@ const Picture = styled.View`
   padding: 12px;
   border-radius: ${RADIUS.tile}px;
   background-color: ${getColour('photoBackground')};
-`;
-
-const Tools = styled(Row)`
-  justify-content: space-evenly;
 `;
 
 const ProgressPill = styled(Row)`

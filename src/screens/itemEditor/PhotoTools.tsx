@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { Button } from '../../components/Button';
 import { Portal } from '../../components/overlays/Portal';
+import { ToolbarButton } from '../../components/ToolbarButton';
 import type { BrushStroke, CropEdit, RgbaImage } from '../../domain/imaging';
 import { isSameEdit, NO_EDIT } from '../../domain/imaging/cropEdit';
 import type { ItemPhoto } from '../../domain/records';
@@ -60,11 +60,9 @@ export function CropButton({
 
   return (
     <>
-      <Button
+      <ToolbarButton
         label="Crop"
         icon="crop-outline"
-        variant="text"
-        isCompact
         isDisabled={jobs.stage === 'importing'}
         onPress={openView}
       />
@@ -95,11 +93,9 @@ export function TouchUpButton({ photoPath, jobs }: ToolProps): ReactElement {
 
   return (
     <>
-      <Button
+      <ToolbarButton
         label="Touch up"
         icon="brush-outline"
-        variant="text"
-        isCompact
         isDisabled={jobs.stage !== null}
         onPress={openView}
       />

@@ -36,10 +36,13 @@ describe('the basic form', () => {
 
   it('saves one record when Save is tapped twice quickly', async () => {
     const app = await openNewItem();
-    const saveButton = screen.getByRole('button', { name: 'Save' });
+    const slowWrite = Promise.withResolvers<void>();
+    const multiSet = app.storage.multiSet.bind(app.storage);
+    app.storage.multiSet = (entries) => slowWrite.promise.then(() => multiSet(entries));
 
-    await fireEvent.press(saveButton);
-    await fireEvent.press(saveButton);
+    await app.press('Save');
+    await app.press('Save');
+    slowWrite.resolve();
 
     expect(await screen.findByText('Saved')).toBeOnTheScreen();
     expect(app.readStored('items')).toHaveLength(1);

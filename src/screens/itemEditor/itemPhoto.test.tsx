@@ -163,6 +163,7 @@ describe('storing a photo', () => {
     const app = await openNewItem();
     await addPhoto(app);
     app.storage.rejectWrites();
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
 
     await app.press('Save');
 

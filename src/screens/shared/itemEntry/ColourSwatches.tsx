@@ -12,10 +12,13 @@ interface Props {
   onChange: (colour: string) => void;
 }
 
+const SWATCH_GAP = 2;
+const MAX_COLUMN_COUNT = 7;
+
 export function ColourSwatches({ item, onChange }: Props): ReactElement {
   const selectedName = matchColourName(resolveColour(item));
   return (
-    <Row role="radiogroup" aria-label="Swatches" $gap={2} $wraps>
+    <Grid role="radiogroup" aria-label="Swatches" $gap={SWATCH_GAP} $wraps>
       {orderSwatches(item.detectedColours).map((name) => (
         <Swatch
           key={name}
@@ -28,9 +31,13 @@ export function ColourSwatches({ item, onChange }: Props): ReactElement {
           <ColourDot colour={name} size={34} />
         </Swatch>
       ))}
-    </Row>
+    </Grid>
   );
 }
+
+const Grid = styled(Row)`
+  max-width: ${MAX_COLUMN_COUNT * (MIN_TOUCH_SIZE + SWATCH_GAP)}px;
+`;
 
 const Swatch = styled(Touchable)<{ $isSelected: boolean }>`
   width: ${MIN_TOUCH_SIZE}px;
