@@ -92,6 +92,8 @@ async function visitEntries(
   const entries = new ZipReader(source, {
     ...CODEC_OPTIONS,
     checkCrc32: true,
+    // The check keeps every entry that was read in memory. MAX_TOTAL_BYTES bounds the output.
+    checkOverlappingEntry: false,
     // The caller accepts only the exact paths of the format, and names any other in its error.
     filenameValidation: 'tolerant',
     normalizeFilename: (name) => name.replaceAll('\\', '/'),
