@@ -25,7 +25,11 @@ module.exports = defineConfig([
   },
   {
     files: TYPESCRIPT_FILES,
-    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // It reports `import styled from`, which is the form that styled-components documents.
+      'import/no-named-as-default': 'off',
+    },
   },
   {
     files: TYPESCRIPT_FILES,
