@@ -10,6 +10,7 @@ import { useAppData } from '../../hooks/useAppData';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsFirstRender } from '../../hooks/useIsFirstRender';
 import { useServices } from '../../hooks/useServices';
 import { useLogWear } from '../calendar/useLogWear';
 import { IdeaTiles } from './IdeaTiles';
@@ -32,6 +33,8 @@ export function IdeaCard({ title, idea, session, anchorId }: Props): ReactElemen
   const [swappedId, setSwappedId] = useState<string | null>(null);
   const [isPairSheetOpen, setIsPairSheetOpen] = useState(false);
   const { request, lockedIds } = session;
+  // The first use of `Intl.DateTimeFormat` loads locale data, which would delay the idea.
+  const dateLabel = useIsFirstRender() ? 'Today' : formatDate(request.today, 'weekdayLong');
   const itemIds = idea.items.map(({ id }) => id);
   const swappedItem = idea.items.find(({ id }) => id === swappedId);
   const isWorn = useAppData(
@@ -47,7 +50,7 @@ export function IdeaCard({ title, idea, session, anchorId }: Props): ReactElemen
       <Row>
         <Fill>
           <Text variant="detail" colour="textMuted">
-            {formatDate(request.today, 'weekdayLong')}
+            {dateLabel}
           </Text>
           <Text variant="heading" role="heading">
             {title}

@@ -37,7 +37,7 @@ export function TripDays({ trip }: { trip: Trip }): ReactElement {
   return (
     <FlatList
       data={rows}
-      initialNumToRender={5}
+      initialNumToRender={4}
       keyExtractor={({ date, entry }) => entry?.id ?? date}
       contentContainerStyle={CONTENT_STYLE}
       renderItem={({ item: row }) => <TripDayCard tripId={trip.id} {...row} />}

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { ScrollViewInstance } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { EditorHeader } from '../../components/headers';
@@ -47,6 +48,7 @@ export function TripEditorScreen({ navigation, route }: ScreenProps<'TripEditor'
     weather: trip?.weather ?? settings.weather,
     occasionIds: trip?.occasionIds ?? [],
   }));
+  const scrollRef = useRef<ScrollViewInstance>(null);
   const [form, setForm] = useState(initialForm);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const exit = useDiscardGuard(JSON.stringify(form) !== JSON.stringify(initialForm));
@@ -70,7 +72,11 @@ export function TripEditorScreen({ navigation, route }: ScreenProps<'TripEditor'
 
   const save = useExclusiveAction(async () => {
     setHasSubmitted(true);
-    if (nameError || dateError || !(await confirmDroppedPlans())) {
+    if (nameError || dateError) {
+      scrollRef.current?.scrollTo({ y: 0 });
+      return;
+    }
+    if (!(await confirmDroppedPlans())) {
       return;
     }
     if (await commit((data, context) => saveTrip(data, form, context), 'Saved')) {
@@ -90,7 +96,7 @@ export function TripEditorScreen({ navigation, route }: ScreenProps<'TripEditor'
         />
       }
     >
-      <ScrollBody>
+      <ScrollBody ref={scrollRef}>
         <Card $gap={16}>
           <TextField
             label="Name"
