@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { joinParts } from '../domain/text';
-import { getColour, RADIUS } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
+import { IconFrame } from './IconFrame';
 import { Fill } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -74,13 +74,4 @@ const Container = styled(Touchable)`
   gap: 12px;
   min-height: 54px;
   padding: 8px 0;
-`;
-
-const IconFrame = styled.View`
-  width: 34px;
-  height: 34px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${RADIUS.field - 2}px;
-  background-color: ${getColour('surfaceMuted')};
 `;

@@ -19,7 +19,7 @@ interface Props<Row> {
 const TABLET_MIN_SIDE = 600;
 const UNANCHORED = { disabled: true };
 
-export function useGridColumnCount(): number {
+function useGridColumnCount(): number {
   const { width, height } = useWindowDimensions();
   return Math.min(width, height) >= TABLET_MIN_SIDE ? 5 : 3;
 }
