@@ -1,10 +1,13 @@
 import type { AppData } from '../appData';
 import { findById, memoiseByIdentity } from '../collections';
-import { toDayNumber } from '../dates';
+import { addDays, toDayNumber } from '../dates';
 import { listLabels } from '../itemLabels';
 import { groupOutfitsByItem } from '../outfits';
 import type { ClothingItem, WearEntry } from '../records';
 import { findByName } from '../text';
+
+/** Older wears are ignored. */
+const HISTORY_DAYS = 730;
 
 interface PairCount {
   outfitCount: number;
@@ -15,7 +18,7 @@ interface PairCount {
 export interface History {
   /** Returns the counts by the id of each item that has appeared with `itemId`. */
   getPairCounts: (itemId: string) => ReadonlyMap<string, PairCount>;
-  /** Returns null for an item that has never been worn. */
+  /** Returns null for an item with no wear in the last `HISTORY_DAYS`. */
   getDaysSinceWorn: (itemId: string) => number | null;
 }
 
@@ -27,7 +30,11 @@ interface ItemWears {
 /** Indexed loops: under an interpreter, an iterator for each of thousands of entries is slow. */
 function indexWears(wears: WearEntry[], today: string): Map<string, ItemWears> {
   const index = new Map<string, ItemWears>();
-  for (const entry of wears.filter(({ status, date }) => status === 'worn' && date < today)) {
+  const firstDate = addDays(today, -HISTORY_DAYS);
+  const entries = wears.filter(
+    ({ status, date }) => date >= firstDate && date < today && status === 'worn',
+  );
+  for (const entry of entries) {
     const dayNumber = toDayNumber(entry.date);
     for (let itemIndex = 0; itemIndex < entry.itemIds.length; itemIndex += 1) {
       const itemWears = index.get(entry.itemIds[itemIndex]);

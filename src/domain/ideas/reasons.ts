@@ -66,7 +66,7 @@ function explainRecency(scorer: Scorer, { item }: Piece): Reason | null {
   const dayCount = scorer.history.getDaysSinceWorn(item.id);
   const contribution = WEIGHTS.recency * getRecencyValue(dayCount);
   if (dayCount === null) {
-    return { contribution, text: `${item.name} could do with a first outing.` };
+    return { contribution, text: `${item.name} could do with an outing.` };
   }
   return dayCount >= MIN_NOTABLE_DAYS
     ? { contribution, text: `You last wore ${item.name} ${formatDuration(dayCount)} ago.` }

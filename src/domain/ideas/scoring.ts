@@ -37,7 +37,7 @@ const SAVED_OUTFIT_WEARS = 3;
 const HALF_PAIRING_WEARS = 3;
 const FULL_RECENCY_DAYS = 42;
 const RECENT_WEAR_PENALTY = 3;
-const NEVER_WORN_VALUE = 0.6;
+const UNWORN_VALUE = 0.6;
 const ROTATION_PERIOD_DAYS = 4;
 const ROTATION_PENALTY = 3;
 
@@ -71,7 +71,7 @@ export interface Scorer {
 /** Increases from about -3 on the day after a wear, through 0 after 11 days, to about 1. */
 export function getRecencyValue(daysSinceWorn: number | null): number {
   if (daysSinceWorn === null) {
-    return NEVER_WORN_VALUE;
+    return UNWORN_VALUE;
   }
   return Math.min(daysSinceWorn / FULL_RECENCY_DAYS, 1) - RECENT_WEAR_PENALTY / daysSinceWorn;
 }

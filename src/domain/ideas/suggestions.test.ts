@@ -324,6 +324,11 @@ describe('reasons', () => {
     );
   });
 
+  it('ignores wears from more than two years ago', () => {
+    const wears = [buildWear({ date: addDays(TODAY, -731), itemIds: ['Tee', 'Jeans'] })];
+    expect(getReason({ wears })).toBe('Tee could do with an outing.');
+  });
+
   it('names the occasion first', () => {
     const occasions = [buildOccasion({ id: 'work' })];
     const outfits = [

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import styled, { useTheme } from 'styled-components/native';
 import { Icon } from '../../components/Icon';
 import { ItemThumbnail } from '../../components/items/ItemThumbnail';
@@ -16,8 +15,6 @@ interface Props {
   onPressItem: (itemId: string) => void;
   onToggleLock: (itemId: string) => void;
 }
-
-const ENTERING = FadeIn.duration(180);
 
 /** A tile is light in both schemes, so a locked mark is dark in both. */
 const LOCK_COLOURS = {
@@ -46,7 +43,7 @@ export function IdeaTiles({
     const lockColours = LOCK_COLOURS[scheme][isLocked ? 'locked' : 'unlocked'];
     const isAnchor = item.id === anchorId;
     const picture = (
-      <Picture entering={ENTERING}>
+      <Picture>
         <ItemThumbnail item={item} isFullSize />
       </Picture>
     );
@@ -131,7 +128,7 @@ const SwapTarget = styled(Touchable)`
   align-items: center;
 `;
 
-const Picture = styled(Animated.View)`
+const Picture = styled.View`
   height: 100%;
   aspect-ratio: 1;
 `;
