@@ -3,7 +3,7 @@ const PHONE_STYLES = `
   /* A covered screen keeps its layout. Without one, FlashList measures 0 and mounts every row. */
   [aria-hidden='true'][style*='display: none'] {
     display: flex !important;
-    visibility: hidden;
+    content-visibility: hidden;
   }
 
   /* A focused text field shows a caret, and no ring. */

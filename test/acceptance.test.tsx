@@ -63,7 +63,9 @@ describe('2. adding an item without a photo', () => {
     await press(chipName, 'radio');
 
     const tile = screen.getByRole('button', { name: 'White tee' });
-    expect(within(tile).getByTestId('icon-tshirt')).toBeOnTheScreen();
+    expect(
+      within(tile).getByTestId('garment-tshirt', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -125,7 +127,9 @@ describe('5. building an outfit', () => {
     await press('Back');
 
     const tile = screen.getByRole('button', { name: /^Office Monday.*Work/ });
-    expect(within(tile).getAllByTestId(/^icon-/, { includeHiddenElements: true })).toHaveLength(2);
+    expect(within(tile).getAllByTestId(/^garment-/, { includeHiddenElements: true })).toHaveLength(
+      2,
+    );
     expect(screen.getByRole('radio', { name: 'Work' })).toBeOnTheScreen();
   });
 

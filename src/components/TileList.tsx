@@ -1,61 +1,80 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Identified } from '../domain/collections';
 import type { Layout } from '../domain/records';
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, MAX_CONTENT_WIDTH } from '../theme/tokens';
 import { TILE_MARGIN } from './tileFrames';
+import { useIsFirstRender } from './useIsFirstRender';
 
 interface Props<Row> {
   records: readonly Row[];
   layout: Layout;
   renderTile: (record: Row) => ReactElement;
-  /** The list scrolls to the top when this changes. */
-  scrollResetKey?: unknown;
+  /** Identifies the search and filters. The list scrolls to the top when it changes. */
+  queryKey?: string | null;
   header?: FlashListProps<Row>['ListHeaderComponent'];
   bottomPadding?: number;
 }
 
 const TABLET_MIN_SIDE = 600;
 const UNANCHORED = { disabled: true };
-
-function useGridColumnCount(): number {
-  const { width, height } = useWindowDimensions();
-  return Math.min(width, height) >= TABLET_MIN_SIDE ? 5 : 3;
-}
+/** How far beyond the viewport tiles are mounted, in points. */
+const DRAW_DISTANCE = 250;
+/** The rows that are drawn at once when the list opens. */
+const OPENING_ROW_COUNT: Record<Layout, number> = { rows: 8, cards: 1, grid: 2 };
+/** The rows that fill a phone's viewport, and are drawn at once when the query changes. */
+const VIEWPORT_ROW_COUNT: Record<Layout, number> = { rows: 10, cards: 2, grid: 4 };
+/** More than are ever mounted, and few enough that FlashList lays them out quickly. */
+const URGENT_RECORD_LIMIT = 90;
 
 function getRecordId(record: Identified): string {
   return record.id;
 }
 
-/** A virtualised list in one of the three layouts. Its parent must have a bounded height. */
+/**
+ * A virtualised list in one of the three layouts. Its parent must have a bounded height. When it
+ * opens or its query changes, the top rows are drawn at once and the others in a deferred render.
+ */
 export function TileList<Row extends Identified>({
   records,
   layout,
   renderTile,
-  scrollResetKey,
+  queryKey,
   header,
   bottomPadding = FLOATING_BUTTON_CLEARANCE,
 }: Props<Row>): ReactElement {
   const listRef = useRef<FlashListRef<Row>>(null);
-  const gridColumnCount = useGridColumnCount();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const gridColumnCount = Math.min(width, height) >= TABLET_MIN_SIDE ? 5 : 3;
   const columnCount = layout === 'grid' ? gridColumnCount : 1;
   const gutter = layout === 'cards' ? Math.max(GUTTER, (width - MAX_CONTENT_WIDTH) / 2) : GUTTER;
+  const isOpening = useIsFirstRender();
+  const hasNewQuery = useDeferredValue(queryKey) !== queryKey;
+  const recordLimit = isOpening ? OPENING_ROW_COUNT[layout] * columnCount : URGENT_RECORD_LIMIT;
 
   useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [scrollResetKey]);
+    if (hasNewQuery) {
+      listRef.current?.scrollToTop({ animated: false });
+    }
+  }, [hasNewQuery]);
 
   return (
     <FlashList
       key={`${layout}-${columnCount}`}
       testID="tile-list"
       ref={listRef}
-      data={records}
+      data={isOpening || hasNewQuery ? records.slice(0, recordLimit) : records}
+      drawDistance={hasNewQuery ? 0 : DRAW_DISTANCE}
       numColumns={columnCount}
       keyExtractor={getRecordId}
-      renderItem={({ item }) => renderTile(item)}
+      renderItem={({ item, index }) => (
+        <Cell
+          record={item}
+          isDeferred={hasNewQuery && index >= VIEWPORT_ROW_COUNT[layout] * columnCount}
+          renderTile={renderTile}
+        />
+      )}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={UNANCHORED}
       keyboardShouldPersistTaps="handled"
@@ -66,4 +85,16 @@ export function TileList<Row extends Identified>({
       }}
     />
   );
+}
+
+interface CellProps<Row> {
+  record: Row;
+  /** Keeps the previous record of a recycled cell until the deferred render. */
+  isDeferred: boolean;
+  renderTile: (record: Row) => ReactElement;
+}
+
+function Cell<Row>({ record, isDeferred, renderTile }: CellProps<Row>): ReactElement {
+  const previousRecord = useDeferredValue(record);
+  return renderTile(isDeferred ? previousRecord : record);
 }

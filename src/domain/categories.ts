@@ -1,7 +1,7 @@
 import type { AppData, ChangeContext } from './appData';
 import {
   findById,
-  groupByKeys,
+  groupByKey,
   memoiseByIdentity,
   removeWhere,
   updateWhere,
@@ -19,7 +19,7 @@ export const sortCategories = memoiseByIdentity((categories: Category[]): Catego
 
 /** Includes archived items. */
 export const groupItemsByCategory = memoiseByIdentity((items: ClothingItem[]) =>
-  groupByKeys(items, (item) => [item.categoryId]),
+  groupByKey(items, (item) => item.categoryId),
 );
 
 export function getItemIcon(categories: Category[], item: ClothingItem): GarmentIcon {

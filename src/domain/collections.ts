@@ -70,22 +70,32 @@ export function removeWhere<Row>(records: Row[], predicate: (record: Row) => boo
   return records.some(predicate) ? records.filter((record) => !predicate(record)) : records;
 }
 
+function addToGroup<Row, Key>(groups: Map<Key, Row[]>, key: Key, record: Row): void {
+  const group = groups.get(key);
+  if (group) {
+    group.push(record);
+  } else {
+    groups.set(key, [record]);
+  }
+}
+
+export function groupByKey<Row, Key>(
+  records: readonly Row[],
+  getKey: (record: Row) => Key,
+): Map<Key, Row[]> {
+  const groups = new Map<Key, Row[]>();
+  // `forEach` is faster than `for…of` in an interpreter, where each step allocates a result.
+  records.forEach((record) => addToGroup(groups, getKey(record), record));
+  return groups;
+}
+
 /** Groups `records` under every key that `getKeys` returns for them. */
 export function groupByKeys<Row, Key>(
   records: readonly Row[],
   getKeys: (record: Row) => readonly Key[],
 ): Map<Key, Row[]> {
   const groups = new Map<Key, Row[]>();
-  for (const record of records) {
-    for (const key of getKeys(record)) {
-      const group = groups.get(key);
-      if (group) {
-        group.push(record);
-      } else {
-        groups.set(key, [record]);
-      }
-    }
-  }
+  records.forEach((record) => getKeys(record).forEach((key) => addToGroup(groups, key, record)));
   return groups;
 }
 

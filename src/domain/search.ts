@@ -2,20 +2,33 @@ import { memoiseByIdentity } from './collections';
 import type { ClothingItem, Outfit } from './records';
 import { foldText, splitQuery } from './text';
 
-/** The returned function keeps the records whose text contains every word of the query. */
-function createSearch<Row extends object>(
-  getText: (record: Row) => string,
-): (records: Row[], query: string) => Row[] {
-  const getFoldedText = memoiseByIdentity((record: Row) => foldText(getText(record)));
-  return (records, query) =>
-    splitQuery(query).reduce(
-      (matches, word) => matches.filter((record) => getFoldedText(record).includes(word)),
-      records,
-    );
-}
-
-export const searchItems = createSearch<ClothingItem>(
-  ({ name, brand, colour, tags }) => `${name} ${brand ?? ''} ${colour ?? ''} ${tags.join(' ')}`,
+const getItemText = memoiseByIdentity(({ name, brand, colour, tags }: ClothingItem) =>
+  foldText(`${name} ${brand ?? ''} ${colour ?? ''} ${tags.join(' ')}`),
 );
 
-export const searchOutfits = createSearch<Outfit>(({ name }) => name);
+const getOutfitText = memoiseByIdentity(({ name }: Outfit) => foldText(name));
+
+/** Keeps the records whose text contains every word of `query`. */
+function searchRecords<Row>(
+  records: Row[],
+  query: string,
+  getText: (record: Row) => string,
+): Row[] {
+  return splitQuery(query).reduce(
+    (matches, word) => matches.filter((record) => getText(record).includes(word)),
+    records,
+  );
+}
+
+export function searchItems(items: ClothingItem[], query: string): ClothingItem[] {
+  return searchRecords(items, query, getItemText);
+}
+
+export function searchOutfits(outfits: Outfit[], query: string): Outfit[] {
+  return searchRecords(outfits, query, getOutfitText);
+}
+
+/** Builds the text that `searchItems` needs, so that the first keystroke does not have to. */
+export function prepareItemSearch(items: ClothingItem[]): void {
+  items.forEach(getItemText);
+}

@@ -2,6 +2,7 @@
  * Stable sorts that order the distinct keys only. The engine sorts numbers and strings without a
  * comparator, which is many times faster in an interpreter.
  */
+import { groupByKey } from './collections';
 import { compareNames } from './text';
 
 function sortByKey<Row, Key>(
@@ -9,21 +10,8 @@ function sortByKey<Row, Key>(
   getKey: (record: Row) => Key,
   sortKeys: (keys: Key[]) => Iterable<Key>,
 ): Row[] {
-  const groups = new Map<Key, Row[]>();
-  for (const record of records) {
-    const key = getKey(record);
-    const group = groups.get(key);
-    if (group) {
-      group.push(record);
-    } else {
-      groups.set(key, [record]);
-    }
-  }
-  const sorted: Row[] = [];
-  for (const key of sortKeys([...groups.keys()])) {
-    sorted.push(...(groups.get(key) ?? []));
-  }
-  return sorted;
+  const groups = groupByKey(records, getKey);
+  return Array.from(sortKeys([...groups.keys()]), (key) => groups.get(key) ?? []).flat();
 }
 
 export function sortByNumber<Row>(records: readonly Row[], getKey: (record: Row) => number): Row[] {

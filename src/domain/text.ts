@@ -3,7 +3,8 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const APOSTROPHES = /[\u2018\u2019]/g;
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
-const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+export const compareNames = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' })
+  .compare;
 
 /** Returns `text` in lower case without accents, for searching. */
 export function foldText(text: string): string {
@@ -24,10 +25,6 @@ export function findByName<Named extends { name: string }>(
 ): Named | undefined {
   const key = getNameKey(name);
   return records.find((record) => getNameKey(record.name) === key);
-}
-
-export function compareNames(first: string, second: string): number {
-  return nameCollator.compare(first, second);
 }
 
 /** Returns the folded words of `query`. */

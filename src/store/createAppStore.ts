@@ -6,6 +6,7 @@ import { NewerVersionError } from '../db/migrations';
 import { deleteReplacedPhotos, sweepPhotos } from '../db/photoFiles';
 import { runCleanup } from '../db/runCleanup';
 import { createInitialData, type AppData, type ChangeContext } from '../domain/appData';
+import { buildIndexes } from '../domain/buildIndexes';
 import { toLocalDate } from '../domain/dates';
 import type { AppServices } from '../services/AppServices';
 import { createBackupActions } from './createBackupActions';
@@ -30,6 +31,7 @@ export function createAppStore(services: StoreServices): AppStore {
     async function loadState(): Promise<WriteResult> {
       try {
         const { data, recoveryNotice, canSweepPhotos } = await database.load(createContext());
+        buildIndexes(data);
         set({ status: 'ready', data, recoveryNotice });
         await runCleanup('delete unused files', async () => {
           if (canSweepPhotos) {

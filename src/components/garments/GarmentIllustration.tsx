@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import type { GarmentIcon } from '../../domain/garments';
 import { getGarmentPaints } from './garmentPaints';
@@ -10,11 +10,10 @@ interface GarmentIllustrationProps {
   colour: string | null;
 }
 
-/** Fills its parent and keeps its aspect ratio. It is decorative: the parent provides the label. */
-export const GarmentIllustration = memo(function GarmentIllustration({
-  icon,
-  colour,
-}: GarmentIllustrationProps): ReactElement {
+/** There is one for each icon and named colour. React skips an element that it already shows. */
+const drawings = new Map<string, ReactElement>();
+
+function drawGarment({ icon, colour }: GarmentIllustrationProps): ReactElement {
   const { width, height, layers } = GARMENT_SHAPES[icon];
   const paints = getGarmentPaints(colour);
   return (
@@ -32,4 +31,12 @@ export const GarmentIllustration = memo(function GarmentIllustration({
       ))}
     </Svg>
   );
-});
+}
+
+/** Fills its parent and keeps its aspect ratio. It is decorative: the parent provides the label. */
+export function GarmentIllustration(props: GarmentIllustrationProps): ReactElement {
+  const key = `${props.icon} ${props.colour}`;
+  const drawing = drawings.get(key) ?? drawGarment(props);
+  drawings.set(key, drawing);
+  return drawing;
+}

@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import { use, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { findById } from '../../domain/collections';
 import { getColourValue } from '../../domain/colours';
 import { getDisplayedPhoto } from '../../domain/itemPhoto';
@@ -30,11 +29,7 @@ export function ItemImage({ item, isFullSize = false, onLoadEnd }: Props): React
 
   if (path === undefined || path === failedPath) {
     const icon = findById(categories, item.categoryId)?.icon ?? 'hanger';
-    return (
-      <View style={FILL_STYLE} testID={`icon-${icon}`}>
-        <GarmentIllustration icon={icon} colour={getColourValue(item.colour)} />
-      </View>
-    );
+    return <GarmentIllustration icon={icon} colour={getColourValue(item.colour)} />;
   }
   return (
     <Image

@@ -1,6 +1,6 @@
 /** The rules that make an outfit whole, and the backtracking search that applies them. */
 import type { AppData } from '../appData';
-import { groupByKeys } from '../collections';
+import { groupByKey } from '../collections';
 import type { GarmentRole } from '../garments';
 import { isAvailable } from '../items';
 import type { Season, Weather } from '../records';
@@ -33,7 +33,7 @@ export interface Search {
 const BASE_ROLE_SETS: GarmentRole[][] = [['top', 'bottom'], ['onePiece']];
 
 export function createPool(pieces: Piece[]): Pool {
-  const pool = groupByKeys(pieces, (piece) => [piece.role]);
+  const pool = groupByKey(pieces, (piece) => piece.role);
   pool.forEach((group) => group.sort((first, second) => second.score - first.score));
   return pool;
 }

@@ -1,6 +1,6 @@
 import type { AppData, ChangeContext } from '../appData';
 import { sortCategories } from '../categories';
-import { groupByKeys, removeWhere, resolveIds, toggleValue, updateWhere } from '../collections';
+import { groupByKey, removeWhere, resolveIds, toggleValue, updateWhere } from '../collections';
 import { listLabels } from '../itemLabels';
 import { MAX_LENGTH } from '../limits';
 import type { ClothingItem, Trip } from '../records';
@@ -49,7 +49,7 @@ export function formatPackingProgress({ packedCount, totalCount }: PackingProgre
 }
 
 function groupByCategory(data: AppData, items: ClothingItem[]): ChecklistGroup[] {
-  const itemsByCategory = groupByKeys(items, (item) => [item.categoryId]);
+  const itemsByCategory = groupByKey(items, (item) => item.categoryId);
   return sortCategories(data.categories).map(({ id, name }) => ({
     key: id,
     title: name,

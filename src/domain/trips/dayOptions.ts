@@ -1,6 +1,6 @@
 /** The outfits that "Pack for me" chooses from: saved outfits, and ideas that share their pieces. */
 import type { AppData } from '../appData';
-import { groupByKeys } from '../collections';
+import { groupByKey } from '../collections';
 import type { GarmentRole } from '../garments';
 import {
   completeOutfits,
@@ -110,7 +110,7 @@ export function listDayOptions(data: AppData, request: DayOptionRequest): DayOpt
     ...completeOutfits(search, []),
   ].filter((outfit) => outfit.length <= MAX_OUTFIT_ITEMS);
   const suitsOccasion = createOccasionCheck(pool);
-  const outfitsByKey = groupByKeys(outfits, (outfit) => [getOutfitKey(outfit)]);
+  const outfitsByKey = groupByKey(outfits, (outfit) => getOutfitKey(outfit));
   return [...outfitsByKey].map(([key, [outfit]]) => {
     const outfitId = savedIdsByKey.get(key) ?? null;
     const hasUnsuitableName = outfit.some(({ item }) => isNameUnsuitable(item, trip.weather));

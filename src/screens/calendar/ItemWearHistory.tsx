@@ -10,7 +10,6 @@ import { formatCount } from '../../domain/text';
 import { indexWearDatesByItem } from '../../domain/wearHistory';
 import { useAppData } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsFirstRender } from '../../hooks/useIsFirstRender';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import { HeatmapGrid } from './HeatmapGrid';
@@ -18,9 +17,8 @@ import { ItemCountStrip } from './ItemCountStrip';
 
 /** Renders nothing for an item that was never worn. */
 export function ItemWearHistory({ item }: { item: ClothingItem }): ReactElement | null {
-  const isFirstRender = useIsFirstRender();
   const wasWorn = useAppData(({ wears }) => indexWearDatesByItem(wears).has(item.id));
-  return wasWorn && !isFirstRender ? <History itemId={item.id} /> : null;
+  return wasWorn ? <History itemId={item.id} /> : null;
 }
 
 function History({ itemId }: { itemId: string }): ReactElement {

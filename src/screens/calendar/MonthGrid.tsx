@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { DAYS_PER_WEEK } from '../../domain/calendar/months';
 import { listTripSpans, type MonthView } from '../../domain/calendar/monthView';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsFirstRender } from '../../hooks/useIsFirstRender';
+import { useIsFirstRender } from '../../components/useIsFirstRender';
 import { getColour, RADIUS } from '../../theme/tokens';
 import { DayCell, DayTile } from './DayCell';
 

@@ -60,7 +60,7 @@ export function OutfitPicker({ selectedId, onSelect, onSearchFocusChange }: Prop
           records={matches}
           layout="grid"
           bottomPadding={8}
-          scrollResetKey={query}
+          queryKey={query}
           renderTile={(outfit) => (
             <OutfitTile
               outfit={outfit}

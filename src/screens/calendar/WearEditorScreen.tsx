@@ -19,7 +19,6 @@ import { useAppData } from '../../hooks/useAppData';
 import { useCommit } from '../../hooks/useCommit';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
-import { useIsFirstRender } from '../../hooks/useIsFirstRender';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
@@ -40,7 +39,6 @@ export function WearEditorScreen({ navigation, route }: ScreenProps<'WearEditor'
   const { form, isDirty, changeForm, toggleItem, selectOutfit } = useWearForm(route.params);
   const { items, outfits } = useAppData((data) => data);
   const today = useToday();
-  const isFirstRender = useIsFirstRender();
   const commit = useCommit();
   const exit = useDiscardGuard(isDirty);
   const formRef = useRef<ScrollViewInstance>(null);
@@ -79,14 +77,14 @@ export function WearEditorScreen({ navigation, route }: ScreenProps<'WearEditor'
           onChange={setPickerName}
         />
       </SwitchBar>
-      {!isFirstRender && pickerName === 'items' && (
+      {pickerName === 'items' && (
         <ItemPicker
           selectedIds={form.itemIds}
           onToggle={toggleItem}
           onSearchFocusChange={setIsSearching}
         />
       )}
-      {!isFirstRender && pickerName === 'outfits' && (
+      {pickerName === 'outfits' && (
         <OutfitPicker
           selectedId={outfitId}
           onSelect={selectOutfit}

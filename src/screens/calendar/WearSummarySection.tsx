@@ -4,7 +4,7 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import type { WearSummary } from '../../domain/calendar/monthView';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsFirstRender } from '../../hooks/useIsFirstRender';
+import { useIsFirstRender } from '../../components/useIsFirstRender';
 import { useOpenItemList } from '../../hooks/useOpenItemList';
 import { ItemCountStrip } from './ItemCountStrip';
 

@@ -11,7 +11,7 @@ import { computeInsights } from '../../domain/insights/insights';
 import { PERIODS, type Period } from '../../domain/insights/periods';
 import { useAppData } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsFirstRender } from '../../hooks/useIsFirstRender';
+import { useIsFirstRender } from '../../components/useIsFirstRender';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { GUTTER, MAX_CONTENT_WIDTH } from '../../theme/tokens';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Deferred } from '../../components/Deferred';
 import { HeroFrame } from '../../components/HeroFrame';
 import { ItemThumbnail } from '../../components/items/ItemThumbnail';
 import { NotesCard } from '../../components/NotesCard';
@@ -46,10 +47,12 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
         </HeroFrame>
         <ItemSummary item={item} />
         <ItemWearFigures item={item} />
-        <ItemOutfits item={item} />
-        <NotesCard notes={item.notes} />
-        <ItemFacts item={item} />
-        <ItemWearHistory item={item} />
+        <Deferred>
+          <ItemOutfits item={item} />
+          <NotesCard notes={item.notes} />
+          <ItemFacts item={item} />
+          <ItemWearHistory item={item} />
+        </Deferred>
       </ScrollBody>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Deferred } from '../../components/Deferred';
 import { EditorHeader } from '../../components/headers';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -73,7 +74,9 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
           onAddSeveral={item ? undefined : openBatchImport}
         />
         <BasicFields control={control} />
-        <MoreDetails control={control} />
+        <Deferred>
+          <MoreDetails control={control} />
+        </Deferred>
       </ScrollBody>
     </Screen>
   );

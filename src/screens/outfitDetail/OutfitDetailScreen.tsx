@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
+import { Deferred } from '../../components/Deferred';
 import { FactList } from '../../components/FactList';
 import { Column, Row } from '../../components/layout';
 import { NotesCard } from '../../components/NotesCard';
@@ -67,16 +68,18 @@ export function OutfitDetailScreen({ route }: ScreenProps<'OutfitDetail'>): Reac
             message={unavailableLines.join('\n')}
           />
         )}
-        <OutfitReplacements outfit={outfit} />
-        <OutfitWearFigures outfit={outfit} />
-        <NotesCard notes={outfit.notes} />
-        <OutfitItems items={items} />
-        <FactList
-          facts={{
-            Created: formatTimestamp(outfit.createdAt),
-            Updated: formatTimestamp(outfit.updatedAt),
-          }}
-        />
+        <Deferred>
+          <OutfitReplacements outfit={outfit} />
+          <OutfitWearFigures outfit={outfit} />
+          <NotesCard notes={outfit.notes} />
+          <OutfitItems items={items} />
+          <FactList
+            facts={{
+              Created: formatTimestamp(outfit.createdAt),
+              Updated: formatTimestamp(outfit.updatedAt),
+            }}
+          />
+        </Deferred>
       </ScrollBody>
     </Screen>
   );

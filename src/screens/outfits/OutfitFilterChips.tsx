@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
+import { ChoiceChip } from '../../components/ChoiceChip';
 import { sortOccasions } from '../../domain/occasions';
 import { useAppData } from '../../hooks/useAppData';
 
 interface Props {
   occasionId: string | undefined;
-  onSelectOccasion: (occasionId: string | undefined) => void;
+  onSelectOccasion: (occasionId: string | null) => void;
   showsFavouritesOnly: boolean;
   onChangeFavouritesOnly: (showsFavouritesOnly: boolean) => void;
 }
@@ -21,19 +22,20 @@ export const OutfitFilterChips = memo(function OutfitFilterChips({
   const hasFavourites = useAppData((data) => data.outfits.some((outfit) => outfit.isFavourite));
   return (
     <ChipRow>
-      <Chip
-        role="radio"
+      <ChoiceChip
         label="All"
         isSelected={occasionId === undefined}
-        onPress={() => onSelectOccasion(undefined)}
+        id={null}
+        onSelect={onSelectOccasion}
       />
       {occasions.map(({ id, name }) => (
-        <Chip
+        <ChoiceChip
           key={id}
-          role="radio"
+
           label={name}
           isSelected={id === occasionId}
-          onPress={() => onSelectOccasion(id)}
+          id={id}
+          onSelect={onSelectOccasion}
         />
       ))}
       {(hasFavourites || showsFavouritesOnly) && (

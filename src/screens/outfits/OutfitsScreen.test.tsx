@@ -83,7 +83,9 @@ describe('the list', () => {
       buildData({ items, outfits: [buildOutfit({ itemIds: items.map(({ id }) => id) })] }),
     );
 
-    expect(screen.getAllByTestId('icon-tshirt', { includeHiddenElements: true })).toHaveLength(4);
+    expect(screen.getAllByTestId('garment-tshirt', { includeHiddenElements: true })).toHaveLength(
+      4,
+    );
     expect(screen.getByText('+3', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 });

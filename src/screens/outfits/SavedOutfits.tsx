@@ -53,7 +53,7 @@ function OutfitList({ hint }: { hint: string | null }): ReactElement {
   const outfits = useAppData((data) => sortOutfits(data.outfits, sort));
   const openOutfit = useOpenOutfit();
   const [query, setQuery] = useState('');
-  const [chosenOccasionId, setChosenOccasionId] = useState<string>();
+  const [chosenOccasionId, setChosenOccasionId] = useState<string | null>(null);
   const [showsFavouritesOnly, setShowsFavouritesOnly] = useState(false);
   const occasionId = useAppData((data) => findById(data.occasions, chosenOccasionId)?.id);
 
@@ -69,7 +69,7 @@ function OutfitList({ hint }: { hint: string | null }): ReactElement {
 
   function clearFilters(): void {
     setQuery('');
-    setChosenOccasionId(undefined);
+    setChosenOccasionId(null);
     setShowsFavouritesOnly(false);
   }
 
@@ -101,7 +101,7 @@ function OutfitList({ hint }: { hint: string | null }): ReactElement {
         <TileList
           records={results}
           layout={layout}
-          scrollResetKey={JSON.stringify([query, occasionId, showsFavouritesOnly, sort])}
+          queryKey={JSON.stringify([query, occasionId, showsFavouritesOnly, sort])}
           renderTile={(outfit) => (
             <OutfitTile outfit={outfit} layout={layout} onPress={openOutfit} />
           )}

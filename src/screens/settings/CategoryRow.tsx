@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import Sortable from 'react-native-sortables';
 import styled from 'styled-components/native';
 import { CategoryIcon } from '../../components/CategoryIcon';
@@ -18,6 +18,8 @@ import { ManagedRow } from './ManagedRow';
 
 interface Props {
   category: Category;
+  /** Set only inside a `Sortable.Grid`. */
+  isDraggable: boolean;
   onEdit: () => void;
   /** A `step` of -1 is up, and 1 is down. */
   onMove: (step: 1 | -1) => void;
@@ -28,8 +30,9 @@ const MOVE_ACTIONS = [
   { name: 'moveDown', label: 'Move down' },
 ];
 
-export function CategoryRow({ category, onEdit, onMove }: Props): ReactElement {
+export function CategoryRow({ category, isDraggable, onEdit, onMove }: Props): ReactElement {
   const { id, name, icon } = category;
+  const Handle = isDraggable ? Sortable.Handle : Fragment;
   const itemCount = useAppData((data) => groupItemsByCategory(data.items).get(id)?.length ?? 0);
   const refusal = useAppData((data) => validateCategoryDeletion(data, id));
   const commit = useCommit();
@@ -56,7 +59,7 @@ export function CategoryRow({ category, onEdit, onMove }: Props): ReactElement {
       onDelete={() => void handleDelete()}
       leading={
         <>
-          <Sortable.Handle>
+          <Handle>
             <Grip
               accessible
               role="img"
@@ -68,7 +71,7 @@ export function CategoryRow({ category, onEdit, onMove }: Props): ReactElement {
             >
               <Icon name="reorder-two-outline" size={22} colour="textMuted" />
             </Grip>
-          </Sortable.Handle>
+          </Handle>
           <CategoryIcon icon={icon} />
         </>
       }

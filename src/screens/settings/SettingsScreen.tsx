@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Deferred } from '../../components/Deferred';
 import { TabHeader } from '../../components/headers';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -17,10 +18,12 @@ export function SettingsScreen(): ReactElement {
       <ScrollBody contentContainerStyle={CONTENT_STYLE}>
         <AppearanceSection />
         <OrganiseSection />
-        <DefaultsSection />
-        <BackupSection />
-        <EraseSection />
-        <AboutSection />
+        <Deferred>
+          <DefaultsSection />
+          <BackupSection />
+          <EraseSection />
+          <AboutSection />
+        </Deferred>
       </ScrollBody>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { IconName } from '../../components/Icon';
 import type { AppData, Change } from '../../domain/appData';
-import { groupByKeys } from '../../domain/collections';
+import { groupByKey } from '../../domain/collections';
 import { listLabels, replaceLabel, type ManagedLabelField } from '../../domain/itemLabels';
 import { deleteOccasion, renameOccasion, sortOccasions } from '../../domain/occasions';
 import type { StackParamList } from '../../navigation/routes';
@@ -40,7 +40,7 @@ function defineItemLabelKind(
 }
 
 function listOccasions(data: AppData): ManagedLabel[] {
-  const outfitsByOccasion = groupByKeys(data.outfits, (outfit) => [outfit.occasionId]);
+  const outfitsByOccasion = groupByKey(data.outfits, (outfit) => outfit.occasionId);
   return sortOccasions(data.occasions).map(({ id, name }) => ({
     id,
     name,

@@ -10,7 +10,7 @@ import { useAppData } from '../../hooks/useAppData';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsFirstRender } from '../../hooks/useIsFirstRender';
+import { useIsFirstRender } from '../../components/useIsFirstRender';
 import { useServices } from '../../hooks/useServices';
 import { useLogWear } from '../calendar/useLogWear';
 import { IdeaTiles } from './IdeaTiles';

@@ -3,7 +3,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { listEntriesOn } from '../../domain/wearHistory';
 import { useAppData } from '../../hooks/useAppData';
 import { useUpdateSettings } from '../../hooks/useCommit';
-import { useIsFirstRender } from '../../hooks/useIsFirstRender';
+import { useIsFirstRender } from '../../components/useIsFirstRender';
 import { useToday } from '../../hooks/useToday';
 import { WearEntryCard } from '../calendar/WearEntryCard';
 import { IdeaPanel } from './IdeaPanel';

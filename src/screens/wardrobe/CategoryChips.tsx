@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
+import { ChoiceChip } from '../../components/ChoiceChip';
 import { groupItemsByCategory, sortCategories } from '../../domain/categories';
 import { sortNewestFirst } from '../../domain/itemSort';
 import { useAppData } from '../../hooks/useAppData';
@@ -19,21 +19,22 @@ export const CategoryChips = memo(function CategoryChips({
   const itemsByCategory = groupItemsByCategory(items);
   return (
     <ChipRow>
-      <Chip
-        role="radio"
+      <ChoiceChip
         label="All"
         count={items.length || undefined}
         isSelected={categoryId === undefined}
-        onPress={() => onSelect(null)}
+        id={null}
+        onSelect={onSelect}
       />
       {categories.map(({ id, name }) => (
-        <Chip
+        <ChoiceChip
           key={id}
-          role="radio"
+
           label={name}
           count={itemsByCategory.get(id)?.length}
           isSelected={id === categoryId}
-          onPress={() => onSelect(id)}
+          id={id}
+          onSelect={onSelect}
         />
       ))}
     </ChipRow>

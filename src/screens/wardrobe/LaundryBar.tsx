@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -11,11 +11,7 @@ import { useAppData } from '../../hooks/useAppData';
 import { useUpdateItems } from '../../hooks/useUpdateItems';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 
-export const LaundryBar = memo(function LaundryBar({
-  onShowLaundry,
-}: {
-  onShowLaundry: () => void;
-}): ReactElement | null {
+export function LaundryBar({ onShowLaundry }: { onShowLaundry: () => void }): ReactElement | null {
   const items = useAppData((data) => getActiveItems(data.items));
   const updateItems = useUpdateItems();
   const itemIds = items.filter((item) => item.isInLaundry).map(({ id }) => id);
@@ -41,7 +37,7 @@ export const LaundryBar = memo(function LaundryBar({
       <Button label="Everything's clean" variant="text" isCompact onPress={markAllClean} />
     </Bar>
   );
-});
+}
 
 const Bar = styled(Row)`
   justify-content: space-between;

@@ -82,7 +82,7 @@ describe('browsing', () => {
       nativeEvent: { error: 'Missing' },
     });
 
-    expect(screen.getByTestId('icon-tshirt')).toBeOnTheScreen();
+    expect(screen.getByTestId('garment-tshirt', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { FloatingButton } from '../../components/FloatingButton';
 import { IconButton } from '../../components/IconButton';
 import { ItemTile } from '../../components/items/ItemTile';
@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { SearchBar } from '../../components/SearchBar';
 import { TileList } from '../../components/TileList';
 import { LAUNDRY_FILTER } from '../../domain/itemFilter';
+import { prepareItemSearch } from '../../domain/search';
 import { useAppData } from '../../hooks/useAppData';
 import { useAppNavigation, useOpenItem } from '../../hooks/useAppNavigation';
 import { useStableCallback } from '../../hooks/useStableCallback';
@@ -35,6 +36,15 @@ export function WardrobeScreen(): ReactElement {
     query.setFilters([LAUNDRY_FILTER]);
     query.selectCategory(null);
   });
+  const listHeader = useMemo(
+    () => (
+      <>
+        <BackupReminder />
+        <LaundryBar onShowLaundry={showLaundry} />
+      </>
+    ),
+    [showLaundry],
+  );
   const { selectedIds } = selection;
 
   return (
@@ -58,6 +68,7 @@ export function WardrobeScreen(): ReactElement {
         placeholder="Search your clothes"
         query={query.text}
         onChange={query.setText}
+        onFocusChange={() => prepareItemSearch(query.results)}
       >
         <IconButton
           icon="options-outline"
@@ -73,13 +84,8 @@ export function WardrobeScreen(): ReactElement {
         <TileList
           records={query.results}
           layout={layout}
-          scrollResetKey={JSON.stringify([query.categoryId, query.text, query.filters, sort])}
-          header={
-            <>
-              <BackupReminder />
-              <LaundryBar onShowLaundry={showLaundry} />
-            </>
-          }
+          queryKey={JSON.stringify([query.categoryId, query.text, query.filters, sort])}
+          header={listHeader}
           renderTile={(item) => (
             <ItemTile
               item={item}

@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { useHardwareBack } from '../../components/overlays/useHardwareBack';
 import type { ClothingItem } from '../../domain/records';
 import { useServices } from '../../hooks/useServices';
 import { useStableCallback } from '../../hooks/useStableCallback';
@@ -18,10 +16,7 @@ export interface BulkSelection {
 
 export function useBulkSelection(listedItems: ClothingItem[]): BulkSelection {
   const { playHaptic } = useServices();
-  const isFocused = useIsFocused();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
-  const endSelection = (): void => setSelectedIds(null);
-  useHardwareBack(endSelection, isFocused && selectedIds !== null);
 
   const toggleItem = useStableCallback((itemId: string) => {
     playHaptic();
@@ -37,6 +32,6 @@ export function useBulkSelection(listedItems: ClothingItem[]): BulkSelection {
     selectedItems: selectedIds ? listedItems.filter(({ id }) => selectedIds.has(id)) : [],
     toggleItem,
     selectItems: (items) => setSelectedIds(new Set(items.map(({ id }) => id))),
-    endSelection,
+    endSelection: () => setSelectedIds(null),
   };
 }

@@ -41,7 +41,8 @@ export function useWardrobeQuery(): WardrobeQuery {
 
   function selectCategory(id: string | null): void {
     setChosenCategoryId(id);
-    updateSettings({ lastCategoryFilter: id });
+    // In a later task, so that the write does not delay the first frame of the results.
+    setTimeout(() => updateSettings({ lastCategoryFilter: id }));
   }
 
   return { categoryId, selectCategory, text, setText, filters, setFilters, results };

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { StackHeader, TabHeader } from '../../components/headers';
 import { IconButton } from '../../components/IconButton';
 import { LayoutToggle } from '../../components/LayoutToggle';
+import { useHardwareBack } from '../../components/overlays/useHardwareBack';
 import { getActiveItems } from '../../domain/items';
 import type { ClothingItem } from '../../domain/records';
 import { useAppData } from '../../hooks/useAppData';
@@ -36,6 +38,7 @@ interface SelectionHeaderProps {
 }
 
 export function SelectionHeader({ selection, listedItems }: SelectionHeaderProps): ReactElement {
+  useHardwareBack(selection.endSelection, useIsFocused());
   const selectedCount = selection.selectedItems.length;
   const areAllSelected = selectedCount > 0 && selectedCount === listedItems.length;
   return (
