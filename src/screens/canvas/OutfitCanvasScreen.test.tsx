@@ -193,8 +193,9 @@ it('keeps the arrangement on screen after a failed save', async () => {
 describe('Save as image', () => {
   async function saveImage({ press }) {
     await press('Save as image');
-    const photos = screen.getAllByTestId('item-photo', { includeHiddenElements: true });
-    await fireEvent(photos.at(-1), 'load', { nativeEvent: {} });
+    for (const image of screen.getAllByTestId('item-photo', { includeHiddenElements: true })) {
+      await fireEvent(image, 'load', { nativeEvent: {} });
+    }
   }
 
   it('saves a 2,048 px picture under the name of the outfit', async () => {
