@@ -68,7 +68,10 @@ const SCENARIOS = {
   fixture: async ({ files }) => {
     const response = await fetch('fixture.json');
     const { data, filePaths } = (await response.json()) as { data: AppData; filePaths: string[] };
-    await Promise.all(filePaths.map((path) => files.importFile(`fixture/${path}`, path)));
+    for (const path of filePaths) {
+      const photo = await fetch(`fixture/${path}`);
+      await files.writeBytes(path, new Uint8Array(await photo.arrayBuffer()));
+    }
     return createSeededStorage(data);
   },
 } satisfies Record<string, Scenario>;

@@ -38,10 +38,6 @@ export async function createBrowserFiles({
   return {
     ...files,
     resolveUri,
-    async importFile(sourceUri, path) {
-      const response = await fetch(sourceUri);
-      await files.writeBytes(path, new Uint8Array(await response.arrayBuffer()));
-    },
     deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
     // A browser has no cache directory: its temporary files are object URLs.
     clearTemporaryFiles: () => Promise.resolve(),

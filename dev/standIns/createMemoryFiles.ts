@@ -3,7 +3,7 @@ import type { FileStorage } from '../../src/services/FileStorage';
 /** The operations of `FileStorage` that do not involve a URI or the size of the disk. */
 type PathOperations = Omit<
   FileStorage,
-  'resolveUri' | 'importFile' | 'deleteTemporaryFile' | 'clearTemporaryFiles' | 'getFreeBytes'
+  'resolveUri' | 'deleteTemporaryFile' | 'clearTemporaryFiles' | 'getFreeBytes'
 >;
 
 /** Awaited before each change to `contents`. `bytes` is null for a deletion. */

@@ -1,4 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
+import { execFileSync } from 'node:child_process';
 import { chooseFiles, openPreview, reloadPreview } from '../harness';
 import { press } from '../harness/actions';
 
@@ -15,8 +16,8 @@ function getPhotoWidths(page: Page): Promise<number[]> {
     .evaluateAll((images: HTMLImageElement[]) => images.map((image) => image.naturalWidth));
 }
 
-test('a wardrobe survives back up, erase, restore and reload', async ({ page }, testInfo) => {
-  const backupPath = testInfo.outputPath('backup.zip');
+/** Restores the version 1 fixture, then saves a new backup of it to `backupPath`. */
+async function createBackup(page: Page, backupPath: string): Promise<void> {
   await openPreview(page);
   await restoreFromEmptyWardrobe(page, 'test/fixtures/version1/backup.zip');
 
@@ -26,6 +27,19 @@ test('a wardrobe survives back up, erase, restore and reload', async ({ page }, 
   await (await download).saveAs(backupPath);
   await expect(page.getByText('holds 3 items and 1 outfit')).toBeVisible();
   await press(page, 'OK');
+}
+
+test('unzip accepts a backup', async ({ page }, testInfo) => {
+  const backupPath = testInfo.outputPath('backup.zip');
+
+  await createBackup(page, backupPath);
+
+  expect(execFileSync('unzip', ['-t', backupPath], { encoding: 'utf8' })).toContain('No errors');
+});
+
+test('a wardrobe survives back up, erase, restore and reload', async ({ page }, testInfo) => {
+  const backupPath = testInfo.outputPath('backup.zip');
+  await createBackup(page, backupPath);
 
   await press(page, 'Erase all data');
   await page.getByLabel('Type ERASE to confirm').fill('ERASE');

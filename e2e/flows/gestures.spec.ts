@@ -1,6 +1,12 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import sharp from 'sharp';
-import { openPreview, reloadPreview } from '../harness';
+import {
+  attachPhoto,
+  buildSampleData,
+  createGarmentPhoto,
+  openPreview,
+  reloadPreview,
+} from '../harness';
 import { press } from '../harness/actions';
 
 async function dragBy(page: Page, locator: Locator, offsetX: number, offsetY: number) {
@@ -14,7 +20,8 @@ async function dragBy(page: Page, locator: Locator, offsetX: number, offsetY: nu
 }
 
 async function openOutfit(page: Page) {
-  await openPreview(page, 'sample');
+  const { buffer } = await createGarmentPhoto('shirt', 'Blue');
+  await openPreview(page, await attachPhoto({ data: buildSampleData() }, 'Oxford shirt', buffer));
   await press(page, 'Outfits', 'tab');
   await press(page, 'Office Monday');
 }

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { FLOATING_BUTTON_CLEARANCE, getColour, RADIUS } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -13,6 +14,9 @@ interface Props {
   children?: ReactNode;
 }
 
+/** In a shorter window the icon is omitted, to leave room for the buttons. */
+const MIN_ICON_WINDOW_HEIGHT = 600;
+
 const CONTENT_STYLE = {
   alignItems: 'center',
   justifyContent: 'center',
@@ -24,11 +28,14 @@ const CONTENT_STYLE = {
 
 /** Fills the body of a screen, and scrolls when the text is large. */
 export function EmptyState({ icon, title, message, children }: Props): ReactElement {
+  const showsIcon = useWindowDimensions().height >= MIN_ICON_WINDOW_HEIGHT;
   return (
     <ScrollBody contentContainerStyle={CONTENT_STYLE}>
-      <Circle>
-        <Icon name={icon} size={40} colour="primary" />
-      </Circle>
+      {showsIcon && (
+        <Circle>
+          <Icon name={icon} size={40} colour="primary" />
+        </Circle>
+      )}
       <Text variant="heading" role="heading" isCentred>
         {title}
       </Text>

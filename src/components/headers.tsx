@@ -8,6 +8,7 @@ import { Row } from './layout';
 import { Text } from './Text';
 
 const NARROW_WIDTH = 360;
+const SIDE_WIDTH = 76;
 const TITLE_STYLE = { lineHeight: 36 };
 
 interface TabHeaderProps {
@@ -63,7 +64,7 @@ export function StackHeader({ title, onBack, isCancel, children }: StackHeaderPr
         />
       </Side>
       {title ? (
-        <Text variant="section" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="section" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.15}>
           {title}
         </Text>
       ) : null}
@@ -108,12 +109,14 @@ const TabTitle = styled.View`
   overflow: hidden;
 `;
 
+/** The width of a Save button on both sides centres the title. It shrinks before the title does. */
 const Side = styled(Row)`
-  flex-grow: 1;
-  flex-shrink: 0;
-  min-width: ${MIN_TOUCH_SIZE + 32}px;
+  flex: 1 100 ${SIDE_WIDTH}px;
+  min-width: ${MIN_TOUCH_SIZE}px;
 `;
 
-const TrailingSide = styled(Side)`
+const TrailingSide = styled(Row)`
+  flex-grow: 1;
   justify-content: flex-end;
+  min-width: ${SIDE_WIDTH}px;
 `;

@@ -1,5 +1,6 @@
 /** The containers that item and outfit tiles share, one for each layout. */
 import type { ComponentType, ComponentProps } from 'react';
+import { PixelRatio } from 'react-native';
 import styled from 'styled-components/native';
 import type { Layout } from '../domain/records';
 import { getColour, RADIUS } from '../theme/tokens';
@@ -7,6 +8,13 @@ import { Touchable } from './Touchable';
 
 /** Each frame has this horizontal margin, which `TileList` subtracts from the gutter. */
 export const TILE_MARGIN = 4;
+
+const LARGE_FONT_SCALE = 1.3;
+
+/** A name has one line, or two when large text would otherwise truncate most names. */
+export function getNameLineCount(): number {
+  return PixelRatio.getFontScale() > LARGE_FONT_SCALE ? 2 : 1;
+}
 
 const RowFrame = styled(Touchable)`
   flex-direction: row;

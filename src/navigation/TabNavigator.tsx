@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { Icon, type IconName } from '../components/Icon';
@@ -12,7 +13,8 @@ import { FONT } from '../theme/tokens';
 import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
-const TAB_BAR_HEIGHT = 58;
+const ICON_AREA_HEIGHT = 44;
+const LABEL_HEIGHT = 14;
 
 function createTabOptions(
   label: string,
@@ -35,6 +37,9 @@ function createTabOptions(
 export function TabNavigator(): ReactElement {
   const { colours } = useTheme();
   const insets = useSafeAreaInsets();
+  // iOS keeps tab labels at their size and shows its large content viewer instead.
+  const { fontScale } = useWindowDimensions();
+  const labelScale = Platform.OS === 'ios' ? 1 : fontScale;
   // Read without a subscription: the start tab applies from the next launch.
   const { startTab } = useAppEnvironment().store.getState().data.settings;
   useDraftRecovery();
@@ -47,8 +52,11 @@ export function TabNavigator(): ReactElement {
         tabBarActiveTintColor: colours.primary,
         tabBarInactiveTintColor: colours.textMuted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontFamily: FONT.semiBold, fontSize: 11, lineHeight: 14 },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+        tabBarLabelStyle: { fontFamily: FONT.semiBold, fontSize: 11, lineHeight: LABEL_HEIGHT },
+        tabBarStyle: {
+          height: ICON_AREA_HEIGHT + LABEL_HEIGHT * labelScale + insets.bottom,
+          paddingTop: 2,
+        },
       }}
     >
       <Tab.Screen

@@ -6,8 +6,6 @@ export interface FileStorage {
   readBytes: (path: string) => Promise<Uint8Array>;
   /** Creates parent directories. Not atomic. */
   writeBytes: (path: string, bytes: Uint8Array) => Promise<void>;
-  /** Copies a temporary file, such as a picker result, to `path`. Creates parent directories. */
-  importFile: (sourceUri: string, path: string) => Promise<void>;
   /** Creates parent directories and replaces an existing target. Not atomic. */
   copyFile: (sourcePath: string, targetPath: string) => Promise<void>;
   /** Atomic. Creates parent directories. Rejects when the target exists. */

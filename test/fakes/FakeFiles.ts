@@ -57,8 +57,6 @@ export class FakeFiles implements FileStorage {
   deleteDirectory = this.intercept('delete', this.memory.deleteDirectory);
   listFiles = this.intercept('list', this.memory.listFiles);
 
-  importFile = async (uri: string, path: string) => this.writeBytes(path, this.readUri(uri));
-
   deleteTemporaryFile = async (uri: string) => {
     this.onOperation('delete', uri);
     this.temporaryFiles.delete(uri);

@@ -40,6 +40,7 @@ export function ItemImage({ item, isFullSize = false, onLoadEnd }: Props): React
       recyclingKey={path}
       contentFit="contain"
       cachePolicy="memory"
+      loading="eager"
       style={FILL_STYLE}
       onLoadEnd={onLoadEnd}
       onError={() => setFailedPath(path)}

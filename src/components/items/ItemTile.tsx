@@ -7,7 +7,7 @@ import { ColourDot } from '../ColourDot';
 import { Fill, Row } from '../layout';
 import { CheckMark, SelectionOutline } from '../selectionMarks';
 import { Text } from '../Text';
-import { CardCaption, GridCaption, TILE_FRAMES } from '../tileFrames';
+import { CardCaption, getNameLineCount, GridCaption, TILE_FRAMES } from '../tileFrames';
 import { ItemStatusIcons, StatusCorner } from './ItemStatusIcons';
 import { ItemThumbnail } from './ItemThumbnail';
 
@@ -62,7 +62,7 @@ function RowContent({ item, caption, isSelected }: ContentProps): ReactElement {
     <>
       <ItemThumbnail item={item} size={44} />
       <Fill>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={getNameLineCount()}>
           {item.name}
         </Text>
       </Fill>
@@ -100,7 +100,7 @@ function PictureContent({ item, caption, isSelected, layout }: ContentProps): Re
         </CardCaption>
       ) : (
         <GridCaption>
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={getNameLineCount()}>
             {item.name}
           </Text>
           <Caption item={item} caption={caption} />
@@ -122,5 +122,5 @@ function Caption({ item, caption }: ContentProps): ReactElement {
 }
 
 const TrailingCaption = styled.View`
-  max-width: 40%;
+  max-width: 26%;
 `;

@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../components/Button';
 import { StackHeader } from '../../components/headers';
 import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { findById, resolveIds } from '../../domain/collections';
 import { getOutfitBackground, updateOutfit } from '../../domain/outfits';
@@ -53,18 +54,22 @@ function CanvasEditor({ outfit }: { outfit: Outfit }): ReactElement {
     <Screen
       header={
         <StackHeader title="Arrange" isCancel onBack={navigation.goBack}>
-          <IconButton
-            icon="arrow-undo-outline"
-            label="Undo"
-            isDisabled={!editor.canUndo}
-            onPress={editor.undo}
-          />
-          <IconButton
-            icon="arrow-redo-outline"
-            label="Redo"
-            isDisabled={!editor.canRedo}
-            onPress={editor.redo}
-          />
+          <Row $gap={0}>
+            <IconButton
+              isPlain
+              icon="arrow-undo-outline"
+              label="Undo"
+              isDisabled={!editor.canUndo}
+              onPress={editor.undo}
+            />
+            <IconButton
+              isPlain
+              icon="arrow-redo-outline"
+              label="Redo"
+              isDisabled={!editor.canRedo}
+              onPress={editor.redo}
+            />
+          </Row>
           <Button label="Save" isCompact onPress={handleSave} />
         </StackHeader>
       }

@@ -24,7 +24,7 @@ export function PieceStrip({ items, selectedId, onSelect }: Props): ReactElement
             onPress={() => onSelect(item.id)}
             $isSelected={item.id === selectedId}
           >
-            <ItemThumbnail item={item} size={46} />
+            <ItemThumbnail item={item} size={44} />
           </Entry>
         ))}
       </ChipRow>
@@ -39,7 +39,8 @@ const Strip = styled.View`
 `;
 
 const Entry = styled(Touchable)<{ $isSelected: boolean }>`
+  padding: 2px;
   border: 2px solid
     ${({ theme, $isSelected }) => ($isSelected ? theme.colours.primary : 'transparent')};
-  border-radius: ${RADIUS.field + 2}px;
+  border-radius: ${RADIUS.field + 3}px;
 `;

@@ -17,9 +17,13 @@ export const OutfitFilterChips = memo(function OutfitFilterChips({
   onSelectOccasion,
   showsFavouritesOnly,
   onChangeFavouritesOnly,
-}: Props): ReactElement {
+}: Props): ReactElement | null {
   const occasions = useAppData((data) => sortOccasions(data.occasions));
   const hasFavourites = useAppData((data) => data.outfits.some((outfit) => outfit.isFavourite));
+  const offersFavourites = hasFavourites || showsFavouritesOnly;
+  if (occasions.length === 0 && !offersFavourites) {
+    return null;
+  }
   return (
     <ChipRow>
       <ChoiceChip
@@ -38,7 +42,7 @@ export const OutfitFilterChips = memo(function OutfitFilterChips({
           onSelect={onSelectOccasion}
         />
       ))}
-      {(hasFavourites || showsFavouritesOnly) && (
+      {offersFavourites && (
         <Chip
           role="checkbox"
           icon="heart"

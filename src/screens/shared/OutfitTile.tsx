@@ -7,7 +7,12 @@ import { Fill, Row } from '../../components/layout';
 import { Collage, MAX_THUMBNAILS } from '../../components/outfits/Collage';
 import { SelectionOutline } from '../../components/selectionMarks';
 import { Text } from '../../components/Text';
-import { CardCaption, GridCaption, TILE_FRAMES } from '../../components/tileFrames';
+import {
+  CardCaption,
+  getNameLineCount,
+  GridCaption,
+  TILE_FRAMES,
+} from '../../components/tileFrames';
 import { findById, resolveIds } from '../../domain/collections';
 import { isAvailable } from '../../domain/items';
 import { getOutfitBackground, isIncomplete } from '../../domain/outfits';
@@ -104,7 +109,7 @@ function Caption({
   if (layout === 'grid') {
     return (
       <GridCaption>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={getNameLineCount()}>
           {outfit.name}
         </Text>
         <Text
@@ -122,7 +127,10 @@ function Caption({
   return (
     <Container>
       <Fill>
-        <Text variant={isCard ? 'section' : 'bodyStrong'} numberOfLines={isCard ? 2 : 1}>
+        <Text
+          variant={isCard ? 'section' : 'bodyStrong'}
+          numberOfLines={isCard ? 2 : getNameLineCount()}
+        >
           {outfit.name}
         </Text>
         {isCard && (

@@ -36,7 +36,7 @@ function StyleItemBody({ item }: { item: ClothingItem }): ReactElement {
       <EmptyState
         icon="archive-outline"
         title={`${item.name} is archived`}
-        message="Ideas use only the clothes in your wardrobe. Restore it to style it."
+        message="Ideas use only the clothes in your wardrobe. Put it back to style it."
       />
     );
   }

@@ -29,8 +29,6 @@ export function createDeviceFiles(): FileStorage {
         throw new Error(`Wrote ${file.size} of ${bytes.length} bytes to "${path}"`);
       }
     },
-    importFile: async (sourceUri, path) =>
-      new File(sourceUri).copy(prepareTarget(path), { overwrite: true }),
     copyFile: async (sourcePath, targetPath) =>
       getFile(sourcePath).copy(prepareTarget(targetPath), { overwrite: true }),
     moveFile: async (sourcePath, targetPath) => getFile(sourcePath).move(prepareTarget(targetPath)),
