@@ -3,7 +3,6 @@ import type { AppData } from '../../src/domain/appData';
 import { buildWear } from '../../test/builders';
 import { buildSampleData, captureScreen, openPreview, TODAY } from '../harness';
 import { press } from '../harness/actions';
-import { variantName } from '../harness/variants';
 
 async function openCalendar(page: Page, source?: Parameters<typeof openPreview>[1]) {
   await openPreview(page, source);
@@ -100,7 +99,6 @@ test('wear editor with a note', async ({ page }) => {
 });
 
 test('wear editor', async ({ page }) => {
-  test.skip(variantName === 'keyboard', 'The picker is hidden while the keyboard is open');
   const data = buildSampleData();
   const outfit = data.outfits.at(-1)!;
   data.wears.push(buildWear({ date: TODAY, itemIds: outfit.itemIds, outfitId: outfit.id }));
@@ -115,7 +113,7 @@ test('wear editor', async ({ page }) => {
   await page
     .getByRole('button', { name: /^Remove / })
     .last()
-    .click();
+    .press('Enter');
   await press(page, 'Save as outfit', 'checkbox');
   await press(page, 'Add note');
   await press(page, 'Save');
@@ -123,7 +121,6 @@ test('wear editor', async ({ page }) => {
 });
 
 test('wear editor with a full disk', async ({ page }) => {
-  test.skip(variantName === 'keyboard', 'The picker is hidden while the keyboard is open');
   await openCalendar(page, 'disk-full');
   await press(page, /What are you wearing/);
   await page.getByRole('checkbox').first().click();

@@ -71,6 +71,7 @@ test('builder', async ({ page }) => {
   await openOutfits(page, 'sample');
   await openOutfit(page, 'Office Monday');
   await press(page, 'Edit');
+  await page.getByLabel('Name', { exact: true }).focus();
   await captureScreen(page, 'builder');
   await page.getByLabel('Name', { exact: true }).fill('');
   await press(page, 'New occasion');

@@ -1,18 +1,17 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Identified } from '../domain/collections';
 import type { Layout } from '../domain/records';
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, MAX_CONTENT_WIDTH } from '../theme/tokens';
 import { TILE_MARGIN } from './tileFrames';
-import { useIsFirstRender } from './useIsFirstRender';
 
 interface Props<Row> {
   records: readonly Row[];
   layout: Layout;
   renderTile: (record: Row) => ReactElement;
   /** Identifies the search and filters. The list scrolls to the top when it changes. */
-  queryKey?: string | null;
+  queryKey?: string;
   header?: FlashListProps<Row>['ListHeaderComponent'];
   bottomPadding?: number;
 }
@@ -28,19 +27,32 @@ const VIEWPORT_ROW_COUNT: Record<Layout, number> = { rows: 10, cards: 2, grid: 4
 /** More than are ever mounted, and few enough that FlashList lays them out quickly. */
 const URGENT_RECORD_LIMIT = 90;
 
+/**
+ * Follows `value` one frame late, starting as undefined. `useDeferredValue` is unsafe here:
+ * FlashList mutates its layout during render, so an interrupted render leaves it with stale rows.
+ */
+function usePreviousFrameValue<Value>(value: Value): Value | undefined {
+  const [previousValue, setPreviousValue] = useState<Value>();
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setPreviousValue(value));
+    return () => cancelAnimationFrame(frame);
+  }, [value]);
+  return previousValue;
+}
+
 function getRecordId(record: Identified): string {
   return record.id;
 }
 
 /**
  * A virtualised list in one of the three layouts. Its parent must have a bounded height. When it
- * opens or its query changes, the top rows are drawn at once and the others in a deferred render.
+ * opens or its query changes, the top rows are drawn at once and the others in the next frame.
  */
 export function TileList<Row extends Identified>({
   records,
   layout,
   renderTile,
-  queryKey,
+  queryKey = '',
   header,
   bottomPadding = FLOATING_BUTTON_CLEARANCE,
 }: Props<Row>): ReactElement {
@@ -49,8 +61,9 @@ export function TileList<Row extends Identified>({
   const gridColumnCount = Math.min(width, height) >= TABLET_MIN_SIDE ? 5 : 3;
   const columnCount = layout === 'grid' ? gridColumnCount : 1;
   const gutter = layout === 'cards' ? Math.max(GUTTER, (width - MAX_CONTENT_WIDTH) / 2) : GUTTER;
-  const isOpening = useIsFirstRender();
-  const hasNewQuery = useDeferredValue(queryKey) !== queryKey;
+  const drawnKey = usePreviousFrameValue(queryKey);
+  const isOpening = drawnKey === undefined;
+  const hasNewQuery = !isOpening && drawnKey !== queryKey;
   const recordLimit = isOpening ? OPENING_ROW_COUNT[layout] * columnCount : URGENT_RECORD_LIMIT;
 
   useEffect(() => {

@@ -146,6 +146,17 @@ describe('the builder', () => {
     ]);
   });
 
+  it('gives the whole height to the form while the keyboard is open', async () => {
+    await editOutfit();
+
+    await fireEvent(screen.getByTestId('picker-form'), 'layout', {
+      nativeEvent: { layout: { height: 300 } },
+    });
+    await fireEvent(screen.getByLabelText('Name'), 'focus');
+
+    expect(screen.queryByRole('checkbox', { name: 'White tee' })).not.toBeOnTheScreen();
+  });
+
   it('omits archived items', async () => {
     const archive = { reason: 'donated', date: '2027-01-01', salePrice: null };
 

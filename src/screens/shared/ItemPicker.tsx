@@ -47,7 +47,7 @@ export function ItemPicker({ selectedIds, onToggle, onSearchFocusChange }: Props
         records={pageItems}
         layout="grid"
         bottomPadding={8}
-        queryKey={query}
+        queryKey={query ?? ''}
         renderTile={(item) => (
           <ItemTile item={item} isSelected={selectedIds.includes(item.id)} onPress={handleToggle} />
         )}

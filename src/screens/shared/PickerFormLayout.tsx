@@ -15,7 +15,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Below this height the keyboard is open, and only the picker or the form fits. */
+/** Below this height, as with an open keyboard, the part that has the focus hides the other. */
 const MIN_SPLIT_HEIGHT = 440;
 const FORM_CONTENT_STYLE = { gap: 10, paddingTop: 14, paddingBottom: 12 };
 
@@ -23,14 +23,20 @@ const FORM_CONTENT_STYLE = { gap: 10, paddingTop: 14, paddingBottom: 12 };
 export function PickerFormLayout({ picker, isSearching, formRef, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const [isShort, setIsShort] = useState(false);
-  const showsPicker = !isShort || isSearching;
+  const [isFormFocused, setIsFormFocused] = useState(false);
+  const showsPicker = !isShort || !isFormFocused;
   const showsForm = !isShort || !isSearching;
   return (
-    <Fill onLayout={({ nativeEvent }) => setIsShort(nativeEvent.layout.height < MIN_SPLIT_HEIGHT)}>
+    <Fill
+      testID="picker-form"
+      onLayout={({ nativeEvent }) => setIsShort(nativeEvent.layout.height < MIN_SPLIT_HEIGHT)}
+    >
       <PickerArea aria-hidden={!showsPicker} style={{ flexGrow: showsPicker ? 1 : 0 }}>
         {picker}
       </PickerArea>
       <FormPanel
+        onFocus={() => setIsFormFocused(true)}
+        onBlur={() => setIsFormFocused(false)}
         style={{
           display: showsForm ? 'flex' : 'none',
           maxHeight: showsPicker ? '52%' : '100%',
