@@ -1,7 +1,11 @@
 import '@shopify/flash-list/jestSetup';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+// The default timeout of one second is too short on a machine with two cores.
+configure({ asyncUtilTimeout: 15_000 });
 
 jest.mock(
   'react-native-safe-area-context',

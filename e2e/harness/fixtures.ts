@@ -45,12 +45,13 @@ export async function attachPhoto(
   itemName: string,
   image: Buffer,
 ): Promise<Fixture> {
+  const format = (await sharp(image).metadata()).hasAlpha ? 'webp' : 'jpeg';
   const { data: buffer, info } = await sharp(image)
     .autoOrient()
     .resize(1000, 1000, { fit: 'inside', withoutEnlargement: true })
-    .webp()
+    .toFormat(format)
     .toBuffer({ resolveWithObject: true });
-  const photoUri = `photos/${itemName.replace(/\W/g, '-')}.webp`;
+  const photoUri = `photos/${itemName.replace(/\W/g, '-')}.${format}`;
   const photo = { photoUri, photoAspectRatio: info.width / info.height };
   const items = data.items.map((item) => (item.name === itemName ? { ...item, ...photo } : item));
   return { data: { ...data, items }, files: { ...files, [photoUri]: buffer } };

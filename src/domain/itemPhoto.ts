@@ -36,3 +36,34 @@ export function listPhotoPaths(photo: ItemPhoto): string[] {
     (path) => typeof path === 'string',
   );
 }
+
+/** Returns `photo` with each path that is a key of `replacements` replaced by its value. */
+export function replacePhotoPaths<Photo extends ItemPhoto>(
+  photo: Photo,
+  replacements: ReadonlyMap<string, string>,
+): Photo {
+  const replace = (path: string): string => replacements.get(path) ?? path;
+  const { photoUri, thumbnailUri, uncroppedUri, cutout } = photo;
+  return {
+    ...photo,
+    photoUri: photoUri && replace(photoUri),
+    thumbnailUri: thumbnailUri && replace(thumbnailUri),
+    uncroppedUri: uncroppedUri && replace(uncroppedUri),
+    cutout: cutout && {
+      ...cutout,
+      uri: replace(cutout.uri),
+      thumbnailUri: replace(cutout.thumbnailUri),
+    },
+  };
+}
+
+/** A photo is stored as WebP only when it has transparent pixels. */
+export function isTransparentPhoto(path: string): boolean {
+  return path.endsWith('.webp');
+}
+
+/** True for an icon, a cut-out or a transparent photo; false for a photo with its background. */
+export function isSilhouette(photo: ItemPhoto): boolean {
+  const displayed = getDisplayedPhoto(photo);
+  return displayed === null || isTransparentPhoto(displayed.uri);
+}

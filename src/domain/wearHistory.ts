@@ -1,23 +1,14 @@
 /** Indexes over wear entries. A plan is not a wear, and an item or outfit counts once a day. */
-import { memoiseByIdentity } from './collections';
+import { groupByKey, memoiseByIdentity } from './collections';
 import type { ClothingItem, WearEntry } from './records';
 
 /** Distinct wear dates in ascending order, by item or outfit id. */
 export type WearDateIndex = ReadonlyMap<string, readonly string[]>;
 
 /** Includes plans. The indexes here use `forEach`, which is faster than `for...of` without a JIT. */
-export const groupEntriesByDate = memoiseByIdentity((wears: WearEntry[]) => {
-  const entriesByDate = new Map<string, WearEntry[]>();
-  wears.forEach((entry) => {
-    const entries = entriesByDate.get(entry.date);
-    if (entries) {
-      entries.push(entry);
-    } else {
-      entriesByDate.set(entry.date, [entry]);
-    }
-  });
-  return entriesByDate;
-});
+export const groupEntriesByDate = memoiseByIdentity((wears: WearEntry[]) =>
+  groupByKey(wears, (entry) => entry.date),
+);
 
 /** Returns the entries of `date`, including plans, in the order in which they were added. */
 export function listEntriesOn(wears: WearEntry[], date: string): WearEntry[] {

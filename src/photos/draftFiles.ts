@@ -1,7 +1,7 @@
 /** Photos that are not saved yet live in `drafts/`. Saving copies them to `photos/`. */
 import { DRAFT_DIRECTORY, PHOTO_DIRECTORY } from '../db/locations';
 import { runCleanup } from '../db/runCleanup';
-import { listPhotoPaths } from '../domain/itemPhoto';
+import { listPhotoPaths, replacePhotoPaths } from '../domain/itemPhoto';
 import type { ItemPhoto } from '../domain/records';
 import type { FileStorage } from '../services/FileStorage';
 import type { ImageFormat, ImageProcessor } from '../services/PhotoServices';
@@ -30,11 +30,6 @@ export function getPhotoFormat(path: string): ImageFormat {
   return path.endsWith(EXTENSIONS.jpeg) ? 'jpeg' : 'webp';
 }
 
-/** An imported photo is stored as WebP only when it has transparent pixels. */
-export function isTransparentPhoto(path: string): boolean {
-  return path.endsWith(EXTENSIONS.webp);
-}
-
 export async function writeDraftFile(
   { files, generateId }: PipelineServices,
   bytes: Uint8Array,
@@ -56,22 +51,6 @@ export function deleteTemporaryFiles(files: FileStorage, uris: string[]): Promis
   return runCleanup('delete the picked files', async () => {
     await Promise.all(uris.map(files.deleteTemporaryFile));
   });
-}
-
-function replacePaths(photo: ItemPhoto, replacements: Map<string, string>): ItemPhoto {
-  const replace = (path: string): string => replacements.get(path) ?? path;
-  const { photoUri, thumbnailUri, uncroppedUri, cutout } = photo;
-  return {
-    photoUri: photoUri && replace(photoUri),
-    thumbnailUri: thumbnailUri && replace(thumbnailUri),
-    photoAspectRatio: photo.photoAspectRatio,
-    uncroppedUri: uncroppedUri && replace(uncroppedUri),
-    cutout: cutout && {
-      ...cutout,
-      uri: replace(cutout.uri),
-      thumbnailUri: replace(cutout.thumbnailUri),
-    },
-  };
 }
 
 /**
@@ -96,7 +75,7 @@ export async function savePhotos(
       copies.set(draftPath, savedPath);
       await files.copyFile(draftPath, savedPath);
     }
-    isSaved = await writeRecords(photos.map((photo) => replacePaths(photo, copies)));
+    isSaved = await writeRecords(photos.map((photo) => replacePhotoPaths(photo, copies)));
     return isSaved;
   } finally {
     if (!isSaved) {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
-import { getDisplayedPhoto } from '../../domain/itemPhoto';
+import { getDisplayedPhoto, isSilhouette } from '../../domain/itemPhoto';
 import { getColour, RADIUS } from '../../theme/tokens';
 import { ItemImage, type ItemAppearance } from './ItemImage';
 
@@ -32,7 +32,7 @@ export function ItemThumbnail({ item, size, isFullSize, children }: Props): Reac
 /** A plain photo gets a box of its own proportions, so that its corners can be rounded. */
 function getPictureStyle(item: ItemAppearance, borderRadius: number): ViewStyle {
   const photo = getDisplayedPhoto(item);
-  if (photo === null || item.cutout?.isSelected) {
+  if (photo === null || isSilhouette(item)) {
     return SILHOUETTE_STYLE;
   }
   return {

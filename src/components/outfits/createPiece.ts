@@ -1,6 +1,6 @@
 import { getItemIcon, getItemRole } from '../../domain/categories';
 import type { Piece } from '../../domain/flatLay/geometry';
-import { getDisplayedPhoto } from '../../domain/itemPhoto';
+import { getDisplayedPhoto, isSilhouette } from '../../domain/itemPhoto';
 import type { Category, ClothingItem } from '../../domain/records';
 import { getIllustrationAspectRatio } from '../garments/garmentShapes';
 
@@ -10,6 +10,6 @@ export function createPiece(categories: Category[], item: ClothingItem): Piece {
     itemId: item.id,
     role: getItemRole(categories, item),
     aspectRatio: photo?.aspectRatio ?? getIllustrationAspectRatio(getItemIcon(categories, item)),
-    isSilhouette: photo === null || Boolean(item.cutout?.isSelected),
+    isSilhouette: isSilhouette(item),
   };
 }

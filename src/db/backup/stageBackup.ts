@@ -1,7 +1,6 @@
 import { updateSettings, type AppData, type ChangeContext } from '../../domain/appData';
 import { updateWhere } from '../../domain/collections';
-import { listPhotoPaths } from '../../domain/itemPhoto';
-import type { ClothingItem } from '../../domain/records';
+import { listPhotoPaths, replacePhotoPaths } from '../../domain/itemPhoto';
 import type { ExternalDocument } from '../../services/DocumentPicker';
 import type { FileStorage } from '../../services/FileStorage';
 import { getStagingPath, PHOTO_DIRECTORY } from '../locations';
@@ -35,22 +34,6 @@ function areBytesEqual(first: Uint8Array, second: Uint8Array): boolean {
   return index === first.length && index === second.length;
 }
 
-function renamePhotos(item: ClothingItem, newPaths: Map<string, string>): ClothingItem {
-  const rename = (path: string): string => newPaths.get(path) ?? path;
-  const { photoUri, thumbnailUri, uncroppedUri, cutout } = item;
-  return {
-    ...item,
-    photoUri: photoUri && rename(photoUri),
-    thumbnailUri: thumbnailUri && rename(thumbnailUri),
-    uncroppedUri: uncroppedUri && rename(uncroppedUri),
-    cutout: cutout && {
-      ...cutout,
-      uri: rename(cutout.uri),
-      thumbnailUri: rename(cutout.thumbnailUri),
-    },
-  };
-}
-
 /** Reuses an identical photo on the device, and renames one whose path holds other bytes. */
 async function stagePhotos(backup: OpenBackup, request: StageRequest): Promise<StagedBackup> {
   const { files, context } = request;
@@ -81,7 +64,7 @@ async function stagePhotos(backup: OpenBackup, request: StageRequest): Promise<S
   const items = updateWhere(
     data.items,
     (item) => listPhotoPaths(item).some((path) => newPaths.has(path)),
-    (item) => renamePhotos(item, newPaths),
+    (item) => replacePhotoPaths(item, newPaths),
   );
   return {
     manifest,

@@ -1,6 +1,6 @@
 import { iterateCandidates, type PieceIndex, type Pool, type Search } from './outfitSearch';
 import { rankAdditions, type Piece, type Scorer } from './scoring';
-import { suitsSeason } from './weather';
+import { suitsSeason } from '../weather';
 
 const SHORTLIST_LENGTH = 8;
 

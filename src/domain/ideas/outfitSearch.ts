@@ -5,7 +5,7 @@ import type { GarmentRole } from '../garments';
 import { isAvailable } from '../items';
 import type { Season, Weather } from '../records';
 import type { Piece, Scorer } from './scoring';
-import { listCommonSeasons, suitsAnySeason, suitsSeason, WEATHER_SEASONS } from './weather';
+import { listCommonSeasons, suitsAnySeason, suitsSeason, WEATHER_SEASONS } from '../weather';
 
 /** Pieces by role, in descending order of score. */
 export type Pool = ReadonlyMap<GarmentRole, Piece[]>;

@@ -8,7 +8,7 @@ import { isIncomplete, updateOutfit } from '../outfits';
 import { SEASONS, type ClothingItem, type Outfit } from '../records';
 import { listOpenBaseRoles } from './outfitSearch';
 import { createScorer, rankAdditions, type Conditions } from './scoring';
-import { listCommonSeasons, suitsAnySeason, WEATHER_SEASONS } from './weather';
+import { listCommonSeasons, suitsAnySeason, WEATHER_SEASONS } from '../weather';
 
 const MAX_CANDIDATE_COUNT = 12;
 

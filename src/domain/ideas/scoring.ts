@@ -12,7 +12,7 @@ import { getHarmony, HARMONY_VALUES } from './colourHarmony';
 import { hasFormalityClash } from './formality';
 import { createHistory, createOccasionMatcher, type History } from './history';
 import { isPairBlocked } from './pairingRules';
-import { isNameUnsuitable } from './weather';
+import { isNameUnsuitable } from '../weather';
 
 export const WEIGHTS = {
   /** Pair term: how often two pieces appear together in saved outfits and wears. */

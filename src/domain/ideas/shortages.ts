@@ -6,7 +6,7 @@ import { getActiveItems } from '../items';
 import type { Weather } from '../records';
 import { listOpenBaseRoles, type Pool } from './outfitSearch';
 import type { Piece } from './scoring';
-import { suitsAnySeason, WEATHER_SEASONS } from './weather';
+import { suitsAnySeason, WEATHER_SEASONS } from '../weather';
 
 export interface Shortage {
   title: string;

@@ -24,7 +24,7 @@ import {
   type Scorer,
 } from './scoring';
 import { describeMissingFootwear, describeShortage, type Shortage } from './shortages';
-import { listCommonSeasons, suitsAnySeason, WEATHER_SEASONS } from './weather';
+import { listCommonSeasons, suitsAnySeason, WEATHER_SEASONS } from '../weather';
 
 export interface IdeaRequest extends Conditions {
   weather: Weather;

@@ -1,7 +1,8 @@
 import type { AppData } from '../appData';
 import { addDays } from '../dates';
 import type { ClothingItem } from '../records';
-import { inferCurrentSeasons, isInSeason, type CurrentSeasons } from './seasons';
+import { suitsAnySeason } from '../weather';
+import { inferCurrentSeasons, type CurrentSeasons } from './seasons';
 import type { ItemUsage } from './usage';
 
 export const IDLE_DAY_COUNT = 90;
@@ -32,7 +33,7 @@ export function findIdleItems(
   const outfitItemIds = new Set<string>();
   data.outfits.forEach((outfit) => outfit.itemIds.forEach((id) => outfitItemIds.add(id)));
   const wornInSeason = usage.filter(
-    ({ item, wearDates }) => wearDates.length > 0 && isInSeason(item, currentSeasons.seasons),
+    ({ item, wearDates }) => wearDates.length > 0 && suitsAnySeason(item, currentSeasons.seasons),
   );
   return {
     currentSeasons,

@@ -1,7 +1,8 @@
 /** The current seasons come from the user's data, because the date alone implies a hemisphere. */
 import type { AppData } from '../appData';
 import { resolveIds } from '../collections';
-import { SEASONS, type ClothingItem, type Season, type Weather } from '../records';
+import { SEASONS, type ClothingItem, type Season } from '../records';
+import { WEATHER_SEASONS } from '../weather';
 import { getPeriodRange } from './periods';
 import { listDailyWears } from './usage';
 
@@ -11,12 +12,6 @@ export interface CurrentSeasons {
 }
 
 const MIN_SEASONAL_WEAR_COUNT = 3;
-
-const SEASONS_BY_WEATHER: Record<Weather, Season[]> = {
-  cold: ['winter'],
-  mild: ['spring', 'autumn'],
-  warm: ['summer'],
-};
 
 function isSeasonal({ seasons }: ClothingItem): boolean {
   return seasons.length > 0 && seasons.length < SEASONS.length;
@@ -32,7 +27,7 @@ export function inferCurrentSeasons(data: AppData, today: string): CurrentSeason
   );
   const seasonalWears = resolveIds(data.items, recentItemIds).filter(isSeasonal);
   if (seasonalWears.length < MIN_SEASONAL_WEAR_COUNT) {
-    return { seasons: SEASONS_BY_WEATHER[data.settings.weather], source: 'weather' };
+    return { seasons: [...WEATHER_SEASONS[data.settings.weather]], source: 'weather' };
   }
   const wearCounts = SEASONS.map(
     (season) => seasonalWears.filter((item) => item.seasons.includes(season)).length,
@@ -42,9 +37,4 @@ export function inferCurrentSeasons(data: AppData, today: string): CurrentSeason
     seasons: SEASONS.filter((_, index) => wearCounts[index] === maxCount),
     source: 'recentWears',
   };
-}
-
-/** An item with no seasons is always in season. */
-export function isInSeason(item: ClothingItem, seasons: readonly Season[]): boolean {
-  return item.seasons.length === 0 || item.seasons.some((season) => seasons.includes(season));
 }

@@ -12,7 +12,7 @@ import {
   type Search,
 } from '../ideas/outfitSearch';
 import { createScorer, scoreOutfit, type Piece } from '../ideas/scoring';
-import { isNameUnsuitable } from '../ideas/weather';
+import { isNameUnsuitable } from '../weather';
 import { MAX_OUTFIT_ITEMS } from '../limits';
 import type { Trip } from '../records';
 

@@ -2,6 +2,7 @@
 import type { AppData, ChangeContext } from '../appData';
 import {
   findById,
+  groupByKey,
   groupByKeys,
   memoiseByIdentity,
   removeWhere,
@@ -36,7 +37,7 @@ export function listTripEntries(wears: WearEntry[], trip: Trip): WearEntry[] {
 }
 
 export function listTripDays(wears: WearEntry[], trip: Trip): TripDay[] {
-  const entriesByDate = groupByKeys(listTripEntries(wears, trip), ({ date }) => [date]);
+  const entriesByDate = groupByKey(listTripEntries(wears, trip), ({ date }) => date);
   return listDates(trip.startDate, trip.endDate).map((date) => ({
     date,
     entries: entriesByDate.get(date) ?? [],

@@ -9,7 +9,7 @@ import { ActionSheet, type SheetAction } from '../../components/overlays/ActionS
 import { Text } from '../../components/Text';
 import { ToolbarButton } from '../../components/ToolbarButton';
 import { resolveColour, selectCutout } from '../../domain/itemSuggestions';
-import { isTransparentPhoto } from '../../photos/draftFiles';
+import { isTransparentPhoto } from '../../domain/itemPhoto';
 import { getColour, RADIUS } from '../../theme/tokens';
 import { CutoutSwitch } from '../shared/itemEntry/CutoutSwitch';
 import { PhotoNotice } from '../shared/itemEntry/PhotoNotice';

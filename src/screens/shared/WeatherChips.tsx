@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Chip } from '../../components/Chip';
 import { Row } from '../../components/layout';
-import { WEATHER_LABELS } from '../../domain/ideas/weather';
+import { WEATHER_LABELS } from '../../domain/weather';
 import { WEATHERS, type Weather } from '../../domain/records';
 
 interface Props {

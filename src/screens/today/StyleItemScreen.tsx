@@ -5,7 +5,7 @@ import { StackHeader } from '../../components/headers';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { findById } from '../../domain/collections';
-import { listSuitableWeathers } from '../../domain/ideas/weather';
+import { listSuitableWeathers } from '../../domain/weather';
 import { updateItems } from '../../domain/items';
 import type { ClothingItem } from '../../domain/records';
 import { useAppData } from '../../hooks/useAppData';

@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { countDaysBetween } from '../../domain/dates';
 import { formatDuration } from '../../domain/formatters';
-import { WEATHER_LABELS } from '../../domain/ideas/weather';
+import { WEATHER_LABELS } from '../../domain/weather';
 import type { Trip } from '../../domain/records';
 import { joinParts } from '../../domain/text';
 import {

@@ -6,7 +6,7 @@ import { Column, Row } from '../../components/layout';
 import { BODY_CONTENT_STYLE } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
 import { resolveIds } from '../../domain/collections';
-import { WEATHER_LABELS } from '../../domain/ideas/weather';
+import { WEATHER_LABELS } from '../../domain/weather';
 import type { Trip, Weather } from '../../domain/records';
 import { formatTripSummary } from '../../domain/trips/checklist';
 import { listTripDays } from '../../domain/trips/trips';

@@ -37,6 +37,7 @@ function AndroidDialog(props: DatePickerProps): null {
       ...convertRange(props),
       onValueChange: (_event, date) => props.onSelect(toLocalDate(date)),
       onDismiss: props.onDismiss,
+      onError: props.onDismiss,
     }),
   );
   useEffect(() => openDialog(), []);

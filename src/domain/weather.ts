@@ -1,4 +1,4 @@
-import { SEASONS, WEATHERS, type ClothingItem, type Season, type Weather } from '../records';
+import { SEASONS, WEATHERS, type ClothingItem, type Season, type Weather } from './records';
 
 export const WEATHER_LABELS: Record<Weather, string> = { cold: 'Cold', mild: 'Mild', warm: 'Warm' };
 
