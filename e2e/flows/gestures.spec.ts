@@ -31,9 +31,14 @@ test('a dragged category keeps its position after a reload', async ({ page }) =>
   await press(page, 'Settings', 'tab');
   await press(page, 'Manage categories');
 
-  await dragBy(page, page.getByLabel('Reorder Tops'), 0, 140);
+  // The list ignores a drag until it has measured its rows, which the page does not signal.
+  await expect(async () => {
+    await dragBy(page, page.getByLabel('Reorder Tops'), 0, 140);
+    await expect(page.getByLabel(/^Reorder /).nth(2)).toHaveAccessibleName('Reorder Tops', {
+      timeout: 3000,
+    });
+  }).toPass({ timeout: 15_000 });
 
-  await expect(page.getByLabel(/^Reorder /).nth(2)).toHaveAccessibleName('Reorder Tops');
   await reloadPreview(page);
   await expect(page.getByRole('radio', { name: /^(Tops|Bottoms|Dresses)$/ })).toHaveText([
     'Bottoms',

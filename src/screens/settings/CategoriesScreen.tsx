@@ -17,6 +17,8 @@ import { CategorySheet } from '../shared/CategorySheet';
 import { CategoryRow } from './CategoryRow';
 
 const FIRST_ROW_COUNT = 6;
+/** With the default of 5 points, a quick drag of the handle is cancelled before it activates. */
+const DRAG_FAIL_OFFSET = 100;
 
 export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>): ReactElement {
   const categories = useAppData((data) => sortCategories(data.categories));
@@ -71,6 +73,7 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>): Rea
             customHandle
             overDrag="vertical"
             dragActivationDelay={0}
+            dragActivationFailOffset={DRAG_FAIL_OFFSET}
             activeItemScale={1.02}
             itemEntering={null}
             itemExiting={null}
