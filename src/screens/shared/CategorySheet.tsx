@@ -21,7 +21,7 @@ import { useAppData } from '../../hooks/useAppData';
 import { useCommit } from '../../hooks/useCommit';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useServices } from '../../hooks/useServices';
-import { getColour, RADIUS } from '../../theme/tokens';
+import { RADIUS } from '../../theme/tokens';
 
 interface Props {
   /** Omit it to create a category. */
@@ -124,5 +124,6 @@ const IconOption = styled(Touchable)<{ $isSelected: boolean }>`
   border: 2px solid
     ${({ theme, $isSelected }) => ($isSelected ? theme.colours.primary : 'transparent')};
   border-radius: ${RADIUS.field}px;
-  background-color: ${getColour('photoBackground')};
+  background-color: ${({ theme, $isSelected }) =>
+    theme.colours[$isSelected ? 'photoBackground' : 'surfaceMuted']};
 `;
