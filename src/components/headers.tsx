@@ -68,7 +68,9 @@ export function StackHeader({ title, onBack, isCancel, children }: StackHeaderPr
           {title}
         </Text>
       ) : null}
-      <TrailingSide>{children}</TrailingSide>
+      <TrailingSide>
+        <Controls>{children}</Controls>
+      </TrailingSide>
     </Bar>
   );
 }
@@ -117,6 +119,10 @@ const Side = styled(Row)`
 
 const TrailingSide = styled(Row)`
   flex-grow: 1;
+  justify-content: flex-end;
+`;
+
+const Controls = styled(Row)`
   justify-content: flex-end;
   min-width: ${SIDE_WIDTH}px;
 `;

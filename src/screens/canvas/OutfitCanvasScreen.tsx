@@ -69,8 +69,8 @@ function CanvasEditor({ outfit }: { outfit: Outfit }): ReactElement {
               isDisabled={!editor.canRedo}
               onPress={editor.redo}
             />
+            <Button label="Save" isCompact onPress={handleSave} />
           </Row>
-          <Button label="Save" isCompact onPress={handleSave} />
         </StackHeader>
       }
     >
