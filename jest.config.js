@@ -44,4 +44,6 @@ const logicProject = {
 module.exports = {
   projects: [logicProject, createPhoneProject('ios'), createPhoneProject('android')],
   testTimeout: 120_000,
+  // The last launch of a test file can leave the one-second snapshot timer running.
+  workerGracefulExitTimeout: 3000,
 };

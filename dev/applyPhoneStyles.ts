@@ -1,4 +1,4 @@
-/** Removes two differences between react-native-web and a phone. */
+/** Removes the differences between react-native-web and a phone. */
 const PHONE_STYLES = `
   /* A covered screen keeps its layout. Without one, FlashList measures 0 and mounts every row. */
   [aria-hidden='true'][style*='display: none'] {
@@ -6,9 +6,19 @@ const PHONE_STYLES = `
     content-visibility: hidden;
   }
 
+  /* A view that takes no touches passes none to its descendants. */
+  #root [aria-hidden='true'] [role='dialog'] * {
+    pointer-events: none !important;
+  }
+
   /* A focused text field shows a caret, and no ring. */
   #root :is(input, textarea) {
     outline: none;
+  }
+
+  /* A multiline field grows with its text. */
+  #root textarea {
+    field-sizing: content;
   }
 `;
 

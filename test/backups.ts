@@ -40,7 +40,7 @@ export function restoreFile(
 }
 
 /** Unpacks `file` and packs it again with deflate. An entry that `edit` sets to null is dropped. */
-export function repack(
+export function repackArchive(
   file: Uint8Array,
   edit: (entries: ZipEntries) => Record<string, Uint8Array | null>,
 ): Uint8Array {

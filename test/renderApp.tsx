@@ -3,8 +3,8 @@ import { BackHandler } from 'react-native';
 import { App } from '../src/App';
 import { serialiseData } from '../src/db/serialise';
 import type { AppData } from '../src/domain/appData';
-import { matchName } from './matchName';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
+import { matchName } from './matchName';
 
 interface Options {
   /** Written to storage before launch. Omit it for a fresh install. */
@@ -63,3 +63,5 @@ export async function renderApp({ data, services = createFakeServices() }: Optio
     },
   };
 }
+
+export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;

@@ -11,3 +11,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+/** The app logs the failures that tests inject, and react-native-sortables has no layout here. */
+const EXPECTED_WARNING =
+  /^(Failed to |\[Reanimated\] (animatedRef is not initialized|Dependencies should))/;
+
+const printWarning = console.warn;
+console.warn = (...values) => {
+  if (!EXPECTED_WARNING.test(String(values[0]))) {
+    printWarning(...values);
+  }
+};

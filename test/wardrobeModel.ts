@@ -137,14 +137,17 @@ export function listBrokenRules(data: AppData, items: ClothingItem[], weather: W
 
 /** Enumerates every valid outfit: those with shoes, or all of them when none has shoes. */
 export function enumerateOutfits(data: AppData, weather: Weather): ClothingItem[][] {
-  const extend = (outfits: ClothingItem[][], categoryId: string): ClothingItem[][] =>
+  const extendOutfits = (outfits: ClothingItem[][], categoryId: string): ClothingItem[][] =>
     outfits.flatMap((outfit) =>
       data.items.filter((item) => item.categoryId === categoryId).map((item) => [...outfit, item]),
     );
   const isValid = (outfit: ClothingItem[]): boolean =>
     listBrokenRules(data, outfit, weather).length === 0;
-  const bases = [...extend(extend([[]], 'tops'), 'bottoms'), ...extend([[]], 'dresses')];
-  const outfits = (weather === 'cold' ? extend(bases, 'outerwear') : bases).filter(isValid);
-  const outfitsWithShoes = extend(outfits, 'shoes').filter(isValid);
+  const bases = [
+    ...extendOutfits(extendOutfits([[]], 'tops'), 'bottoms'),
+    ...extendOutfits([[]], 'dresses'),
+  ];
+  const outfits = (weather === 'cold' ? extendOutfits(bases, 'outerwear') : bases).filter(isValid);
+  const outfitsWithShoes = extendOutfits(outfits, 'shoes').filter(isValid);
   return outfitsWithShoes.length > 0 ? outfitsWithShoes : outfits;
 }

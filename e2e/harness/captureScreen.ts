@@ -1,9 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
+import { listAxeFindings, listSmallControls } from './accessibility';
 import { variantName } from './variants';
-
-const BLOCKING_IMPACTS = ['serious', 'critical'];
 
 /** Longer than any transition. They run in JavaScript, so Playwright cannot fast-forward them. */
 const TRANSITION_TIMEOUT_MS = 450;
@@ -17,23 +15,15 @@ function areVisibleImagesLoaded(): boolean {
   });
 }
 
-async function listAccessibilityFindings(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  return violations
-    .filter(({ impact }) => BLOCKING_IMPACTS.includes(impact ?? ''))
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 200)}`),
-    );
-}
-
 /**
- * Writes screenshots/<variant>/<name>.png. A serious or critical axe finding, or an uncaught error
- * in the page, fails the test without stopping it.
+ * Writes screenshots/<variant>/<name>.png. A serious or critical axe finding, a control under 44
+ * points, or an uncaught error in the page fails the test without stopping it.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
   await page.waitForFunction(areVisibleImagesLoaded);
   await page.screenshot({ path: path.join('screenshots', variantName, `${name}.png`) });
-  expect.soft(await listAccessibilityFindings(page), `axe findings in ${name}`).toEqual([]);
+  expect.soft(await listAxeFindings(page), `axe findings in ${name}`).toEqual([]);
+  expect.soft(await listSmallControls(page), `small controls in ${name}`).toEqual([]);
   expect.soft((await page.pageErrors()).map(String), `page errors before ${name}`).toEqual([]);
 }

@@ -48,8 +48,10 @@ async function openEditor(page: Page, source?: Parameters<typeof openPreview>[1]
 }
 
 async function pickPhoto(page: Page, photos: PhotoFile[]) {
-  await press(page, /^(Add photo|Change)$/);
-  await chooseFiles(getButton(page, 'Choose from gallery'), photos);
+  if (await getButton(page, 'Change').isVisible()) {
+    await press(page, 'Change');
+  }
+  await chooseFiles(page.getByRole('button', { name: 'gallery' }), photos);
 }
 
 async function addPhoto(page: Page, photos: PhotoFile[]) {
@@ -78,7 +80,9 @@ test('item editor form', async ({ page }) => {
   await press(page, 'New category…');
   await captureScreen(page, 'editor-new-category');
   await press(page, 'Close');
-  await page.getByLabel('Name').fill('Hand-knitted Fair Isle jumper from the market in Lerwick');
+  await page
+    .getByLabel('Name', { exact: true })
+    .fill('Hand-knitted Fair Isle jumper from the market in Lerwick');
   await press(page, 'More details');
   await page.getByLabel('Price', { exact: true }).fill('-50');
   await page.getByLabel('Tags', { exact: true }).fill('Wool');
@@ -92,11 +96,11 @@ test('item editor form', async ({ page }) => {
 
 test('item editor photo', async ({ page }) => {
   await openEditor(page);
-  await press(page, 'Add photo');
-  await captureScreen(page, 'editor-photo-sources');
-  await press(page, 'Close');
   await addPhoto(page, await loadPhotos(1));
   await captureScreen(page, 'editor-cutout');
+  await press(page, 'Change');
+  await captureScreen(page, 'editor-photo-sources');
+  await press(page, 'Close');
   await press(page, 'Original', 'radio');
   await captureScreen(page, 'editor-original');
   await pickPhoto(page, [UNREADABLE_FILE]);
@@ -113,7 +117,6 @@ test('item editor photo', async ({ page }) => {
 
 test('item editor without permission', async ({ page }) => {
   await openEditor(page, 'permission-denied');
-  await press(page, 'Add photo');
   await press(page, 'Take photo');
   await captureScreen(page, 'editor-permission-denied');
 });

@@ -13,10 +13,7 @@ function getButton(page: Page, name: string) {
 async function openTool(page: Page, name: 'Crop' | 'Touch up'): Promise<void> {
   await openPreview(page, 'sample');
   await getButton(page, 'Add item').click();
-  await getButton(page, 'Add photo').click();
-  await chooseFiles(getButton(page, 'Choose from gallery'), [
-    await createGarmentPhoto('shirt', 'Blue'),
-  ]);
+  await chooseFiles(getButton(page, 'Gallery'), [await createGarmentPhoto('shirt', 'Blue')]);
   await expect(page.getByRole('radio', { name: 'Cut-out' })).toBeChecked({ timeout: 30_000 });
   await getButton(page, name).click();
 }

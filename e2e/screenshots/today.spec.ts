@@ -39,7 +39,7 @@ test('idea', async ({ page }) => {
     .click();
   await captureScreen(page, 'today-swap');
   await press(page, 'Close');
-  await press(page, 'Don’t pair these');
+  await press(page, "Don't pair these");
   await captureScreen(page, 'today-pairs');
   await page.getByRole('dialog').getByRole('button', { name: / and / }).first().click();
   await press(page, 'Warm', 'radio');
@@ -83,7 +83,7 @@ test('two items, one with the longest name and a missing photo', async ({ page }
   await press(page, `Swap ${LONG_NAME}`);
   await captureScreen(page, 'today-swap-empty');
   await press(page, 'Close');
-  await press(page, 'Don’t pair these');
+  await press(page, "Don't pair these");
   await press(page, `${LONG_NAME} and Jeans`);
   await captureScreen(page, 'today-no-combination');
 });

@@ -15,7 +15,7 @@ export function Badge({ label, colour = 'primary', icon }: Props): ReactElement 
   return (
     <Pill>
       {icon && <Icon name={icon} size={13} colour={colour} />}
-      <Text variant="label" colour={colour} numberOfLines={1}>
+      <Text variant="label" colour={colour} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Pill>

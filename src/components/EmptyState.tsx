@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
-import { FLOATING_BUTTON_CLEARANCE, getColour, RADIUS } from '../theme/tokens';
-import { Icon, type IconName } from './Icon';
+import { FLOATING_BUTTON_CLEARANCE } from '../theme/tokens';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
 import { ScrollBody } from './ScrollBody';
 import { Text } from './Text';
 
@@ -17,12 +18,14 @@ interface Props {
 /** In a shorter window the icon is omitted, to leave room for the buttons. */
 const MIN_ICON_WINDOW_HEIGHT = 600;
 
+const TITLE_STYLE = { marginTop: 8 };
+
 const CONTENT_STYLE = {
   alignItems: 'center',
   justifyContent: 'center',
   gap: 8,
   maxWidth: 360,
-  paddingTop: 16,
+  paddingTop: 8,
   paddingBottom: FLOATING_BUTTON_CLEARANCE,
 } as const;
 
@@ -32,11 +35,9 @@ export function EmptyState({ icon, title, message, children }: Props): ReactElem
   return (
     <ScrollBody contentContainerStyle={CONTENT_STYLE}>
       {showsIcon && (
-        <Circle>
-          <Icon name={icon} size={40} colour="primary" />
-        </Circle>
+        <IconCircle icon={icon} colour="primary" fill="surfaceMuted" diameter={96} iconSize={40} />
       )}
-      <Text variant="heading" role="heading" isCentred>
+      <Text variant="heading" role="heading" isCentred style={TITLE_STYLE}>
         {title}
       </Text>
       {message ? (
@@ -48,16 +49,6 @@ export function EmptyState({ icon, title, message, children }: Props): ReactElem
     </ScrollBody>
   );
 }
-
-const Circle = styled.View`
-  width: 96px;
-  height: 96px;
-  align-items: center;
-  justify-content: center;
-  margin-bottom: 8px;
-  border-radius: ${RADIUS.full}px;
-  background-color: ${getColour('surfaceMuted')};
-`;
 
 const Actions = styled.View`
   gap: 8px;

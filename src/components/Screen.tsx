@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { getColour, GUTTER, MAX_CONTENT_WIDTH } from '../theme/tokens';
+import { BottomInsetContext } from './BottomInsetContext';
+import { Fill } from './layout';
 
 interface Props {
   header?: ReactNode;
@@ -22,7 +24,9 @@ export function Screen({ header, footer, omitsBottomInset, children }: Props): R
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       {header}
-      <Body style={{ marginBottom: footer ? 0 : bottomInset }}>{children}</Body>
+      <BottomInsetContext value={footer ? 0 : bottomInset}>
+        <Fill>{children}</Fill>
+      </BottomInsetContext>
       {footer ? (
         <Footer style={{ paddingBottom: Math.max(bottomInset, 12) }}>
           <FooterContent>{footer}</FooterContent>
@@ -35,10 +39,6 @@ export function Screen({ header, footer, omitsBottomInset, children }: Props): R
 const Root = styled.KeyboardAvoidingView`
   flex: 1;
   background-color: ${getColour('background')};
-`;
-
-const Body = styled.View`
-  flex: 1;
 `;
 
 const Footer = styled.View`

@@ -1,10 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
+import { use, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Identified } from '../domain/collections';
 import type { Layout } from '../domain/records';
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, MAX_CONTENT_WIDTH } from '../theme/tokens';
+import { BottomInsetContext } from './BottomInsetContext';
 import { TILE_MARGIN } from './tileFrames';
+import { usePreviousFrameValue } from './usePreviousFrameValue';
+import { useIsTablet } from './windowSize';
 
 interface Props<Row> {
   records: readonly Row[];
@@ -16,7 +19,6 @@ interface Props<Row> {
   bottomPadding?: number;
 }
 
-const TABLET_MIN_SIDE = 600;
 const UNANCHORED = { disabled: true };
 /** How far beyond the viewport tiles are mounted, in points. */
 const DRAW_DISTANCE = 250;
@@ -26,19 +28,6 @@ const OPENING_ROW_COUNT: Record<Layout, number> = { rows: 8, cards: 1, grid: 2 }
 const VIEWPORT_ROW_COUNT: Record<Layout, number> = { rows: 10, cards: 2, grid: 4 };
 /** More than are ever mounted, and few enough that FlashList lays them out quickly. */
 const URGENT_RECORD_LIMIT = 90;
-
-/**
- * Follows `value` one frame late, starting as undefined. `useDeferredValue` is unsafe here:
- * FlashList mutates its layout during render, so an interrupted render leaves it with stale rows.
- */
-function usePreviousFrameValue<Value>(value: Value): Value | undefined {
-  const [previousValue, setPreviousValue] = useState<Value>();
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => setPreviousValue(value));
-    return () => cancelAnimationFrame(frame);
-  }, [value]);
-  return previousValue;
-}
 
 function getRecordId(record: Identified): string {
   return record.id;
@@ -57,8 +46,9 @@ export function TileList<Row extends Identified>({
   bottomPadding = FLOATING_BUTTON_CLEARANCE,
 }: Props<Row>): ReactElement {
   const listRef = useRef<FlashListRef<Row>>(null);
-  const { width, height } = useWindowDimensions();
-  const gridColumnCount = Math.min(width, height) >= TABLET_MIN_SIDE ? 5 : 3;
+  const { width } = useWindowDimensions();
+  const bottomInset = use(BottomInsetContext);
+  const gridColumnCount = useIsTablet() ? 5 : 3;
   const columnCount = layout === 'grid' ? gridColumnCount : 1;
   const gutter = layout === 'cards' ? Math.max(GUTTER, (width - MAX_CONTENT_WIDTH) / 2) : GUTTER;
   const drawnKey = usePreviousFrameValue(queryKey);
@@ -94,7 +84,7 @@ export function TileList<Row extends Identified>({
       contentContainerStyle={{
         paddingHorizontal: gutter - TILE_MARGIN,
         paddingTop: 6,
-        paddingBottom: bottomPadding,
+        paddingBottom: bottomPadding + bottomInset,
       }}
     />
   );

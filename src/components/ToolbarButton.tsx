@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import type { ColourToken } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, type ColourToken } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,7 +13,7 @@ interface Props {
   isDisabled?: boolean;
 }
 
-/** An icon above a caption. The buttons of a row share its width equally. */
+/** An icon above a caption. The buttons of a row share its spare width. */
 export function ToolbarButton({ icon, label, onPress, colour, isDisabled }: Props): ReactElement {
   return (
     <Container aria-label={label} disabled={isDisabled} onPress={() => onPress()}>
@@ -26,9 +26,11 @@ export function ToolbarButton({ icon, label, onPress, colour, isDisabled }: Prop
 }
 
 const Container = styled(Touchable)`
-  flex: 1;
+  flex-grow: 1;
+  flex-shrink: 1;
   align-items: center;
   justify-content: center;
   gap: 3px;
+  min-width: ${MIN_TOUCH_SIZE}px;
   min-height: 48px;
 `;

@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { GUTTER, MIN_TOUCH_SIZE } from '../theme/tokens';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
 import { Text } from './Text';
+import { useIsNarrowWindow } from './windowSize';
 
-const NARROW_WIDTH = 360;
 const SIDE_WIDTH = 76;
 const TITLE_STYLE = { lineHeight: 36 };
 
@@ -19,7 +18,7 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, count, children }: TabHeaderProps): ReactElement {
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <Bar>
       <TabTitle>

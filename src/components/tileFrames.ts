@@ -1,5 +1,5 @@
 /** The containers that item and outfit tiles share, one for each layout. */
-import type { ComponentType, ComponentProps } from 'react';
+import type { ComponentProps, ComponentType } from 'react';
 import { PixelRatio } from 'react-native';
 import styled from 'styled-components/native';
 import type { Layout } from '../domain/records';
@@ -50,9 +50,4 @@ export const CardCaption = styled.View`
   align-items: center;
   gap: 8px;
   padding: 12px 8px 8px;
-`;
-
-export const GridCaption = styled.View`
-  gap: 2px;
-  padding: 0 2px;
 `;

@@ -47,8 +47,8 @@ function parseTexts(texts: StoredValues['texts']): RawData {
 /** Validates `raw`, and completes the damaged and missing keys from the snapshot. */
 async function recoverData(raw: RawData, defaults: AppData, files: FileStorage): Promise<Recovery> {
   const live = validateData(raw, defaults);
-  const suspectKeys = DATA_KEYS.filter((key) => !(key in raw) || live.damagedKeys.includes(key));
-  const rawSnapshot = suspectKeys.length > 0 ? await readSnapshot(files) : null;
+  const incompleteKeys = DATA_KEYS.filter((key) => !(key in raw) || live.damagedKeys.includes(key));
+  const rawSnapshot = incompleteKeys.length > 0 ? await readSnapshot(files) : null;
   if (!rawSnapshot) {
     const isFirstLaunch =
       Object.keys(raw).length === 0 && (await files.listFiles(PHOTO_DIRECTORY)).length === 0;
@@ -57,10 +57,10 @@ async function recoverData(raw: RawData, defaults: AppData, files: FileStorage):
       : { ...live, recoveredKeys: [] };
   }
   const snapshot = validateData(migrateData(rawSnapshot), defaults).data;
-  const data = mergeSnapshot(live.data, snapshot, suspectKeys);
-  const recoveredKeys = suspectKeys.filter((key) => data[key] !== live.data[key]);
+  const data = mergeSnapshot(live.data, snapshot, incompleteKeys);
+  const recoveredKeys = incompleteKeys.filter((key) => data[key] !== live.data[key]);
   // A missing collection that is also empty in the snapshot has lost nothing.
-  const damagedKeys = suspectKeys.filter((key) => key in raw || recoveredKeys.includes(key));
+  const damagedKeys = incompleteKeys.filter((key) => key in raw || recoveredKeys.includes(key));
   return { data, damagedKeys, recoveredKeys };
 }
 

@@ -1,5 +1,6 @@
 import type { AppData, CollectionName } from '../domain/appData';
 import { indexById, type Identified } from '../domain/collections';
+import { joinParts } from '../domain/text';
 import { RECOVERED_CATEGORY_NAME } from './repairReferences';
 import type { DataKey } from './serialise';
 
@@ -56,5 +57,5 @@ export function describeRecovery(report: RecoveryReport): string | null {
       `Some of your ${formatKeys(lostKeys)} couldn't be read. If anything is missing, restore a backup in Settings.`,
     hasUncategorisedItems && `Items that lost their category are in “${RECOVERED_CATEGORY_NAME}”.`,
   ];
-  return sentences.filter(Boolean).join(' ') || null;
+  return joinParts(sentences, ' ') || null;
 }

@@ -22,7 +22,10 @@ export const groupItemsByCategory = memoiseByIdentity((items: ClothingItem[]) =>
   groupByKey(items, (item) => item.categoryId),
 );
 
-export function getItemIcon(categories: Category[], item: ClothingItem): GarmentIcon {
+export function getItemIcon(
+  categories: Category[],
+  item: Pick<ClothingItem, 'categoryId'>,
+): GarmentIcon {
   return findById(categories, item.categoryId)?.icon ?? 'hanger';
 }
 

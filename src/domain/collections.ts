@@ -103,3 +103,14 @@ export function groupByKeys<Row, Key>(
 export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
+
+/** Compares lists of distinct ids, ignoring order. */
+export function hasSameIds(first: readonly string[], second: readonly string[]): boolean {
+  return first.length === second.length && first.every((id) => second.includes(id));
+}
+
+export function listPairs<Value>(values: readonly Value[]): [Value, Value][] {
+  return values.flatMap((first, index) =>
+    values.slice(index + 1).map((second): [Value, Value] => [first, second]),
+  );
+}

@@ -18,8 +18,6 @@ const DATE_STYLES = {
   monthYearShort: { month: 'short', year: 'numeric' },
   /** Jan */
   month: { month: 'short' },
-  /** J */
-  monthInitial: { month: 'narrow' },
   /** S */
   weekdayInitial: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -60,7 +60,7 @@ export function resolveFormName(form: ItemForm, categories: Category[]): string 
 }
 
 export function hasFormChanged(form: ItemForm, initialForm: ItemForm): boolean {
-  const serialise = (value: ItemForm): string =>
+  const serialiseForm = (value: ItemForm): string =>
     JSON.stringify(
       v.parse(itemFormSchema, {
         ...value,
@@ -69,7 +69,7 @@ export function hasFormChanged(form: ItemForm, initialForm: ItemForm): boolean {
         detectedColours: [],
       }),
     );
-  return serialise(form) !== serialise(initialForm);
+  return serialiseForm(form) !== serialiseForm(initialForm);
 }
 
 export function hasMoreDetails(form: ItemForm): boolean {

@@ -3,7 +3,8 @@ import type { AppData, ChangeContext } from './appData';
 import { memoiseByIdentity } from './collections';
 import { updateItems } from './items';
 import type { ClothingItem } from './records';
-import { compareNames, containsAllWords, foldText, getNameKey, splitQuery } from './text';
+import { searchRecords } from './search';
+import { compareNames, findByName, foldText, getNameKey } from './text';
 
 export type LabelField = 'brand' | 'size' | 'tags' | 'location';
 export type ManagedLabelField = 'tags' | 'location';
@@ -47,8 +48,7 @@ export function listLabels(items: ClothingItem[], field: LabelField): LabelUsage
 }
 
 function findLabel(items: ClothingItem[], field: LabelField, name: string): LabelUsage | undefined {
-  const key = getNameKey(name);
-  return listLabels(items, field).find((usage) => getNameKey(usage.name) === key);
+  return findByName(listLabels(items, field), name);
 }
 
 /** Returns the spelling of `text` that is already in use, otherwise `text` trimmed. */
@@ -58,9 +58,7 @@ export function resolveLabel(items: ClothingItem[], field: LabelField, text: str
 
 /** Returns the values of `field` that match `query`, most used first. */
 export function suggestLabels(items: ClothingItem[], field: LabelField, query: string): string[] {
-  const words = splitQuery(query);
-  return listLabels(items, field)
-    .filter(({ name }) => containsAllWords(foldText(name), words))
+  return [...searchRecords(listLabels(items, field), query, ({ name }) => foldText(name))]
     .sort((first, second) => second.itemIds.length - first.itemIds.length)
     .map(({ name }) => name);
 }

@@ -42,17 +42,17 @@ export function replacePhotoPaths<Photo extends ItemPhoto>(
   photo: Photo,
   replacements: ReadonlyMap<string, string>,
 ): Photo {
-  const replace = (path: string): string => replacements.get(path) ?? path;
+  const replacePath = (path: string): string => replacements.get(path) ?? path;
   const { photoUri, thumbnailUri, uncroppedUri, cutout } = photo;
   return {
     ...photo,
-    photoUri: photoUri && replace(photoUri),
-    thumbnailUri: thumbnailUri && replace(thumbnailUri),
-    uncroppedUri: uncroppedUri && replace(uncroppedUri),
+    photoUri: photoUri && replacePath(photoUri),
+    thumbnailUri: thumbnailUri && replacePath(thumbnailUri),
+    uncroppedUri: uncroppedUri && replacePath(uncroppedUri),
     cutout: cutout && {
       ...cutout,
-      uri: replace(cutout.uri),
-      thumbnailUri: replace(cutout.thumbnailUri),
+      uri: replacePath(cutout.uri),
+      thumbnailUri: replacePath(cutout.thumbnailUri),
     },
   };
 }
@@ -66,4 +66,8 @@ export function isTransparentPhoto(path: string): boolean {
 export function isSilhouette(photo: ItemPhoto): boolean {
   const displayed = getDisplayedPhoto(photo);
   return displayed === null || isTransparentPhoto(displayed.uri);
+}
+
+export function selectCutout(photo: ItemPhoto, isSelected: boolean): ItemPhoto {
+  return { ...photo, cutout: photo.cutout && { ...photo.cutout, isSelected } };
 }

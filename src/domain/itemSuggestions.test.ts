@@ -27,6 +27,12 @@ describe('suggestName', () => {
     expect(suggestName({ ...navyItem, colour: 'dark plum' }, [tops])).toBe('Dark plum top');
   });
 
+  it('does not split an emoji at the length limit', () => {
+    const item = { ...navyItem, colour: 'c'.repeat(30) };
+
+    expect(suggestName(item, [{ ...tops, name: '👗'.repeat(15) }]).isWellFormed()).toBe(true);
+  });
+
   it('suggests nothing before a photo has been analysed', () => {
     expect(suggestName({ ...navyItem, colour: 'Red', detectedColours: [] }, [tops])).toBe('');
   });

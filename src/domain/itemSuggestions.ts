@@ -3,7 +3,8 @@ import * as v from 'valibot';
 import { findById } from './collections';
 import { COLOUR_NAMES, type ColourName } from './colours';
 import { MAX_LENGTH } from './limits';
-import { itemPhotoSchema, type Category, type ItemPhoto } from './records';
+import { itemPhotoSchema, type Category } from './records';
+import { truncateText } from './text';
 
 export const unsavedItemSchema = v.object({
   id: v.string(),
@@ -48,14 +49,10 @@ export function suggestName(item: UnsavedItem, categories: Category[]): string {
   }
   const categoryName = findById(categories, item.categoryId)?.name ?? '';
   const name = `${resolveColour(item).trim()} ${getItemNoun(categoryName)}`.trim();
-  return (name.charAt(0).toUpperCase() + name.slice(1)).slice(0, MAX_LENGTH.name);
+  return truncateText(name.charAt(0).toUpperCase() + name.slice(1), MAX_LENGTH.name);
 }
 
 /** Returns every named colour, with the detected colour and the next two candidates first. */
 export function orderSwatches(detectedColours: readonly ColourName[]): ColourName[] {
   return [...new Set([...detectedColours.slice(0, CANDIDATE_COUNT), ...COLOUR_NAMES])];
-}
-
-export function selectCutout(photo: ItemPhoto, isSelected: boolean): ItemPhoto {
-  return { ...photo, cutout: photo.cutout && { ...photo.cutout, isSelected } };
 }

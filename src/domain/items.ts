@@ -13,6 +13,10 @@ export const SEASON_LABELS: Record<Season, string> = {
   winter: 'Winter',
 };
 
+export function formatSeasons(seasons: readonly Season[]): string {
+  return seasons.map((season) => SEASON_LABELS[season]).join(', ');
+}
+
 export function createItem(input: ItemInput, now: string): ClothingItem {
   return {
     colour: null,
@@ -104,4 +108,12 @@ export function getUnavailableLabel(item: ClothingItem): string | null {
     return 'Archived';
   }
   return item.isInLaundry ? 'In the laundry' : null;
+}
+
+/** Returns "White tee: in the laundry" for each item that cannot be worn. */
+export function describeUnavailableItems(items: readonly ClothingItem[]): string[] {
+  return items.flatMap((item) => {
+    const label = getUnavailableLabel(item);
+    return label === null ? [] : `${item.name}: ${label.toLowerCase()}`;
+  });
 }

@@ -1,6 +1,6 @@
 import { memoiseByIdentity } from './collections';
 import type { ClothingItem, Outfit } from './records';
-import { foldText, splitQuery } from './text';
+import { foldText } from './text';
 
 const getItemText = memoiseByIdentity(({ name, brand, colour, tags }: ClothingItem) =>
   foldText(`${name} ${brand ?? ''} ${colour ?? ''} ${tags.join(' ')}`),
@@ -9,7 +9,7 @@ const getItemText = memoiseByIdentity(({ name, brand, colour, tags }: ClothingIt
 const getOutfitText = memoiseByIdentity(({ name }: Outfit) => foldText(name));
 
 /** Keeps the records whose text contains every word of `query`. */
-function searchRecords<Row>(
+export function searchRecords<Row>(
   records: Row[],
   query: string,
   getText: (record: Row) => string,
@@ -31,4 +31,9 @@ export function searchOutfits(outfits: Outfit[], query: string): Outfit[] {
 /** Builds the text that `searchItems` needs, so that the first keystroke does not have to. */
 export function prepareItemSearch(items: ClothingItem[]): void {
   items.forEach(getItemText);
+}
+
+/** Returns the folded words of `query`. */
+function splitQuery(query: string): string[] {
+  return foldText(query).split(/\s+/).filter(Boolean);
 }

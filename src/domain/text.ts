@@ -27,20 +27,15 @@ export function findByName<Named extends { name: string }>(
   return records.find((record) => getNameKey(record.name) === key);
 }
 
-/** Returns the folded words of `query`. */
-export function splitQuery(query: string): string[] {
-  return foldText(query).split(/\s+/).filter(Boolean);
-}
-
-export function containsAllWords(foldedText: string, words: readonly string[]): boolean {
-  return words.every((word) => foldedText.includes(word));
+/** Keeps at most `maxLength` UTF-16 code units, without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE, '');
 }
 
 /** Returns "<name> copy", with `name` truncated so that the result fits `maxLength`. */
 export function createCopyName(name: string, maxLength: number): string {
   const suffix = ' copy';
-  const prefix = name.slice(0, maxLength - suffix.length).replace(TRAILING_HIGH_SURROGATE, '');
-  return prefix.trimEnd() + suffix;
+  return truncateText(name, maxLength - suffix.length).trimEnd() + suffix;
 }
 
 export function trimToNull(text: string): string | null {

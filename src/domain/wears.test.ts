@@ -114,9 +114,11 @@ describe.each(TIME_ZONES)('wears in %s', (timeZone) => {
   runInTimeZone(timeZone);
 
   it('keeps 1 March when the entry is saved three times', () => {
-    const resave = (data: AppData): AppData => saveWear(data, data.wears[0], context);
+    const resaveEntry = (data: AppData): AppData => saveWear(data, data.wears[0], context);
 
-    const data = resave(resave(saveWear(emptyData, { ...input, date: '2026-03-01' }, context)));
+    const data = resaveEntry(
+      resaveEntry(saveWear(emptyData, { ...input, date: '2026-03-01' }, context)),
+    );
 
     expect(data.wears[0].date).toBe('2026-03-01');
   });

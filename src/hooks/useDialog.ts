@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { joinParts } from '../domain/text';
 import type { DialogRequest } from './feedbackStore';
 import { useAppEnvironment } from './useServices';
 
@@ -39,4 +40,15 @@ export function useConfirm(): (request: ConfirmRequest) => Promise<boolean> {
     },
     [showDialog],
   );
+}
+
+/** The returned function shows `paragraphs` with an OK button, even if the caller then unmounts. */
+export function useShowMessage(): (title: string, paragraphs: (string | null)[]) => void {
+  const showDialog = useDialog();
+  return (title, paragraphs) =>
+    void showDialog({
+      title,
+      message: joinParts(paragraphs, '\n\n'),
+      choices: [{ label: 'OK', variant: 'primary' }],
+    });
 }

@@ -15,7 +15,10 @@ export function NavigationRoot(): ReactElement {
   const { files } = useServices();
   const categories = useAppData((data) => data.categories);
   const imageSources = useMemo(
-    () => ({ categories, resolveUri: (path: string) => files.resolveUri(path) }),
+    () => ({
+      categories,
+      resolveUri: (path: string) => (files.hasFile(path) ? files.resolveUri(path) : null),
+    }),
     [categories, files],
   );
   const navigationTheme = useMemo<Theme>(

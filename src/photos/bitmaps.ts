@@ -1,7 +1,7 @@
-import type { DisplayedPhoto } from '../domain/itemPhoto';
 import type { Rectangle } from '../domain/imaging/types';
+import type { DisplayedPhoto } from '../domain/itemPhoto';
 import type { Bitmap, ImageFormat, PixelRectangle } from '../services/PhotoServices';
-import { assertFreeSpace, writeDraftFile, type PipelineServices } from './draftFiles';
+import { assertEncodingSpace, writeDraftFile, type PipelineServices } from './draftFiles';
 
 /** The longer sides of stored images, in pixels. */
 export const PHOTO_SIZE = 1600;
@@ -46,7 +46,7 @@ export async function writeBitmap(
   bitmap: Bitmap,
   format: ImageFormat,
 ): Promise<string> {
-  assertFreeSpace(services.files);
+  assertEncodingSpace(services.files);
   return writeDraftFile(services, await bitmap.encode(format), format);
 }
 

@@ -20,7 +20,7 @@ import {
   withBitmap,
   writeBitmapWithThumbnail,
 } from './bitmaps';
-import { assertFreeSpace, writeDraftFile, type PipelineServices } from './draftFiles';
+import { assertEncodingSpace, writeDraftFile, type PipelineServices } from './draftFiles';
 import { encodePng } from './encodePng';
 import { requireReadable } from './importPhoto';
 import { readPixels, type ProfiledImage } from './readPixels';
@@ -134,7 +134,7 @@ export async function createCutout(
   if (!region) {
     return null;
   }
-  assertFreeSpace(services.files);
+  assertEncodingSpace(services.files);
   const source = await readRegion(services, path, mask, region, signal);
   const garment = await runTask(renderCutout(source, cropMask(mask, region)), signal);
   if (!garment) {

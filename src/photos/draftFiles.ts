@@ -18,7 +18,7 @@ const EXTENSIONS: Record<ImageFormat, string> = { jpeg: '.jpg', png: '.png', web
 const MIN_FREE_BYTES = 20 * 1024 * 1024;
 
 /** Android ignores a failed write while encoding, so a full disk would yield a truncated image. */
-export function assertFreeSpace(files: FileStorage): void {
+export function assertEncodingSpace(files: FileStorage): void {
   const freeBytes = files.getFreeBytes();
   if (freeBytes < MIN_FREE_BYTES) {
     throw new Error(`Encoding an image needs ${MIN_FREE_BYTES} free bytes; ${freeBytes} are free`);

@@ -10,7 +10,7 @@ import {
   writeBitmap,
   writeBitmapWithThumbnail,
 } from './bitmaps';
-import { assertFreeSpace, getPhotoFormat, type PipelineServices } from './draftFiles';
+import { assertEncodingSpace, getPhotoFormat, type PipelineServices } from './draftFiles';
 import { readPixels } from './readPixels';
 
 const ALPHA_SAMPLE_SIZE = 64;
@@ -64,7 +64,7 @@ export async function importPhoto(
   services: PipelineServices,
   sourceUri: string,
 ): Promise<DraftPhoto> {
-  assertFreeSpace(services.files);
+  assertEncodingSpace(services.files);
   const source = requireReadable(services.images.decode(sourceUri, PHOTO_SIZE));
   return withBitmap(source, async (bitmap) =>
     writePhoto(services, bitmap, await selectFormat(bitmap)),

@@ -84,17 +84,25 @@ describe('cropPhoto', () => {
 });
 
 describe('processPhoto', () => {
-  it('trims the cut-out to the garment and clears its background', async () => {
+  async function cutOutShirt() {
     const { files, services, sourceUri, readSize } = await setUp(
       createShirtPhoto({ width: 600, height: 800 }),
     );
-
     const { cutout } = (await processPhoto(services, sourceUri)).photo;
-
     const [width, height] = await readSize(cutout!.uri);
-    const bytes = await files.readBytes(cutout!.uri);
+    return { width, height, bytes: await files.readBytes(cutout!.uri) };
+  }
+
+  it('trims the cut-out to the garment', async () => {
+    const { width, height } = await cutOutShirt();
+
     // The shirt's outline spans 76 by 65 units.
     expect(width / height).toBeCloseTo(76 / 65, 1);
+  });
+
+  it('makes only the background of the cut-out transparent', async () => {
+    const { width, height, bytes } = await cutOutShirt();
+
     expect((await readPixel(bytes, 0, height - 1))[3]).toBe(0);
     expect((await readPixel(bytes, width >> 1, height >> 1))[3]).toBe(255);
   });

@@ -73,7 +73,7 @@ export function createBackupActions(dependencies: Dependencies): BackupActions {
     }
   }
 
-  async function forgetPreviousWardrobe(): Promise<void> {
+  async function replaceDerivedData(): Promise<void> {
     getState().dismissRecoveryNotice();
     await writeSnapshot();
     await runCleanup('delete the editor draft and the image cache', async () => {
@@ -127,7 +127,7 @@ export function createBackupActions(dependencies: Dependencies): BackupActions {
           }
           await job.startStage('restoring');
           await commitBackup(staged, job);
-          await forgetPreviousWardrobe();
+          await replaceDerivedData();
           return { status: 'done', contents };
         } finally {
           await runCleanup('delete the staged photos', () =>

@@ -77,7 +77,7 @@ describe('an undamaged load', () => {
   });
 
   it('hides ids that do not resolve', async () => {
-    const outfit = buildOutfit({ itemIds: ['tee', 'gone'], occasionId: 'gone' });
+    const outfit = buildOutfit({ itemIds: ['tee', 'unknown'], occasionId: 'unknown' });
     const device = await createDevice({ ...wardrobe, outfits: [outfit], trips: [] });
 
     const { outfits, wears } = (await launchStore(device))().data;
@@ -156,8 +156,8 @@ describe('damage without a snapshot', () => {
 
   it.each([
     ['the items are corrupt', (values: Map<string, string>) => values.set('items', '[')],
-    ['the items are gone', (values: Map<string, string>) => values.delete('items')],
-    ['every key is gone', (values: Map<string, string>) => values.clear()],
+    ['the items are missing', (values: Map<string, string>) => values.delete('items')],
+    ['every key is missing', (values: Map<string, string>) => values.clear()],
   ])('deletes no photo at any later launch when %s', async (_description, damage) => {
     const device = await createDevice(wardrobe, photos);
     damage(device.storage.values);

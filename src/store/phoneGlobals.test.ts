@@ -2,7 +2,7 @@
 import { buildSync } from 'esbuild';
 import { readFileSync } from 'node:fs';
 import { createContext, runInContext } from 'node:vm';
-import { buildJobOptions, getSavedFile, repack, restoreFile } from '../../test/backups';
+import { buildJobOptions, getSavedFile, repackArchive, restoreFile } from '../../test/backups';
 import { NOW } from '../../test/builders';
 import { buildFullWardrobe, buildPhotoFiles } from '../../test/fullWardrobe';
 import { createDevice, setUpStoreTests, type Device } from '../../test/launchStore';
@@ -54,7 +54,7 @@ async function createBackupInContext(): Promise<Uint8Array> {
 
 it.each([
   ['stored', (file: Uint8Array) => file],
-  ['deflated', (file: Uint8Array) => repack(file, (entries) => entries)],
+  ['deflated', (file: Uint8Array) => repackArchive(file, (entries) => entries)],
 ])('restores a backup with %s entries', async (_method, convert) => {
   const device = await createDevice();
   const getState = await launchStoreInContext(device);

@@ -3,7 +3,7 @@ import {
   createBackupFile,
   decodeText,
   encodeJson,
-  repack,
+  repackArchive,
   restoreFile,
   type ZipEntries,
 } from '../../test/backups';
@@ -25,8 +25,10 @@ setUpStoreTests();
 
 const wardrobe = updateSettings(buildFullWardrobe(), { lastBackupAt: NOW });
 const photos = buildPhotoFiles(wardrobe);
-const current = buildData({ items: [buildItem({ name: 'Coat', photoUri: 'photos/coat.jpg' })] });
-const currentPhotos = buildPhotoFiles(current);
+const currentData = buildData({
+  items: [buildItem({ name: 'Coat', photoUri: 'photos/coat.jpg' })],
+});
+const currentPhotos = buildPhotoFiles(currentData);
 
 const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';
 const UNCOMPRESSED_SIZE_OFFSET = 24;
@@ -34,7 +36,7 @@ const UNCOMPRESSED_SIZE_OFFSET = 24;
 let backup: Uint8Array;
 beforeEach(async () => (backup = await createBackupFile(wardrobe)));
 
-async function launchCurrent(data = current, photoFiles = currentPhotos) {
+async function launchCurrent(data = currentData, photoFiles = currentPhotos) {
   const device = await createDevice(data, photoFiles);
   const getState = await launchStore(device);
   await waitForSnapshot();
@@ -42,18 +44,18 @@ async function launchCurrent(data = current, photoFiles = currentPhotos) {
 }
 
 function replaceEntries(replacements: Record<string, Uint8Array | null>): Uint8Array {
-  return repack(backup, (entries) => ({ ...entries, ...replacements }));
+  return repackArchive(backup, (entries) => ({ ...entries, ...replacements }));
 }
 
 function editManifest(fields: object, extraEntries: ZipEntries = {}): Uint8Array {
-  return repack(backup, (entries) => {
+  return repackArchive(backup, (entries) => {
     const manifest = { ...JSON.parse(decodeText(entries['manifest.json'])), ...fields };
     return { ...entries, ...extraEntries, 'manifest.json': encodeJson(manifest) };
   });
 }
 
 function renameEntries(rename: (name: string) => string, extraEntries: ZipEntries = {}) {
-  return repack(backup, (entries) => ({
+  return repackArchive(backup, (entries) => ({
     ...extraEntries,
     ...Object.fromEntries(Object.entries(entries).map(([name, bytes]) => [rename(name), bytes])),
   }));
@@ -70,8 +72,11 @@ function declareFirstEntrySize(file: Uint8Array, size: number): Uint8Array {
 }
 
 describe('an accepted file', () => {
-  const junk = Uint8Array.of(0);
-  const macEntries = { '__MACOSX/Été/._manifest.json': junk, 'Été/photos/.DS_Store': junk };
+  const systemFileBytes = Uint8Array.of(0);
+  const macEntries = {
+    '__MACOSX/Été/._manifest.json': systemFileBytes,
+    'Été/photos/.DS_Store': systemFileBytes,
+  };
 
   it.each<[string, () => Uint8Array]>([
     ['as it was saved', () => backup],
@@ -89,13 +94,13 @@ describe('an accepted file', () => {
   });
 
   it('restores a backup that was made without one photo', async () => {
-    const file = await createBackupFile(current, {});
+    const file = await createBackupFile(currentData, {});
     const { device, getState } = await launchCurrent(wardrobe, photos);
 
     const result = await restoreFile(device, getState, file);
 
-    expect(result).toMatchObject({ contents: { itemsMissingPhotos: current.items } });
-    expect(getState().data.items).toEqual(current.items);
+    expect(result).toMatchObject({ contents: { itemsMissingPhotos: currentData.items } });
+    expect(getState().data.items).toEqual(currentData.items);
   });
 
   it('writes no photo that the device already has', async () => {
@@ -120,7 +125,9 @@ describe('an accepted file', () => {
   });
 
   it('removes the editor draft', async () => {
-    const { device, getState } = await launchCurrent(current, { 'drafts/a.jpg': junk });
+    const { device, getState } = await launchCurrent(currentData, {
+      'drafts/a.jpg': systemFileBytes,
+    });
     device.storage.values.set('itemDraft', '{}');
 
     await restoreFile(device, getState, backup);
@@ -226,7 +233,7 @@ describe('a refused file', () => {
 
       const { status } = await restoreFile(device, getState, flipByte(offset));
 
-      const expected = status === 'done' ? [wardrobe, photos] : [current, currentPhotos];
+      const expected = status === 'done' ? [wardrobe, photos] : [currentData, currentPhotos];
       expect([getState().data, readPhotoFiles(device)]).toEqual(expected);
     }
   });
@@ -240,7 +247,7 @@ describe('an interrupted restore', () => {
     const result = await restoreFile(device, getState, backup, { confirm: async () => false });
 
     expect(result).toEqual({ status: 'cancelled' });
-    expect([getState().data, device.files.contents]).toEqual([current, files]);
+    expect([getState().data, device.files.contents]).toEqual([currentData, files]);
   });
 
   it.each(['write', 'move'])('changes nothing when it is cancelled at a %s', async (trigger) => {
@@ -252,7 +259,7 @@ describe('an interrupted restore', () => {
     const result = await restoreFile(device, getState, backup, { signal: controller.signal });
 
     expect(result).toEqual({ status: 'cancelled' });
-    expect([getState().data, device.files.contents]).toEqual([current, files]);
+    expect([getState().data, device.files.contents]).toEqual([currentData, files]);
   });
 
   it.each(['once', 'kill'] as const)(
@@ -266,7 +273,7 @@ describe('an interrupted restore', () => {
 
         const hasFailed = endFailure();
         const { data, recoveryNotice } = (await launchStore(device))();
-        const expected = status === 'done' ? [wardrobe, photos] : [current, currentPhotos];
+        const expected = status === 'done' ? [wardrobe, photos] : [currentData, currentPhotos];
         expect([data, readPhotoFiles(device)]).toEqual(expected);
         expect(await device.files.listFiles('restore')).toEqual([]);
         expect(recoveryNotice).toBeNull();

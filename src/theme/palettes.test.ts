@@ -16,6 +16,8 @@ const TOKEN_PAIRS = [
   ['textPrimary', 'surfaceRaised'],
   ['onPrimary', 'primary'],
   ['onPrimary', 'error'],
+  ['photoMark', 'photoBackground'],
+  ['onPhotoMark', 'photoMark'],
 ];
 
 function getLuminance(hex) {

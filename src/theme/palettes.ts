@@ -10,6 +10,9 @@ export interface Palette {
   surfaceRaised: string;
   /** Light in both schemes, so that black clothes stay visible. */
   photoBackground: string;
+  /** Ticks, locks and outlines on `photoBackground` or a canvas, so it is dark in both schemes. */
+  photoMark: string;
+  onPhotoMark: string;
   outline: string;
   textPrimary: string;
   textMuted: string;
@@ -29,6 +32,8 @@ const LIGHT: Palette = {
   surfaceMuted: '#F0EBE3',
   surfaceRaised: '#FFFFFF',
   photoBackground: '#F0EBE3',
+  photoMark: '#7A6346',
+  onPhotoMark: '#FFFFFF',
   outline: '#E5DFD6',
   textPrimary: '#33302B',
   textMuted: '#69625A',
@@ -55,6 +60,8 @@ const DARK: Palette = {
   surfaceMuted: '#322C26',
   surfaceRaised: '#4A4137',
   photoBackground: '#CFC7BA',
+  photoMark: '#322C26',
+  onPhotoMark: '#F2ECE3',
   outline: '#40382F',
   textPrimary: '#F2ECE3',
   textMuted: '#B5AB9E',
@@ -81,6 +88,7 @@ export const PALETTES: Record<ThemeName, Record<ColourScheme, Palette>> = {
     light: {
       ...LIGHT,
       primary: '#4E7053',
+      photoMark: '#4E7053',
       background: '#F4F6F1',
       surface: '#FDFEFB',
       surfaceMuted: '#EBEFE7',
@@ -103,6 +111,7 @@ export const PALETTES: Record<ThemeName, Record<ColourScheme, Palette>> = {
     light: {
       ...LIGHT,
       primary: '#3A6B7C',
+      photoMark: '#3A6B7C',
       background: '#F2F6F7',
       surface: '#FCFEFE',
       surfaceMuted: '#E8EFF1',
@@ -125,6 +134,7 @@ export const PALETTES: Record<ThemeName, Record<ColourScheme, Palette>> = {
     light: {
       ...LIGHT,
       primary: '#516283',
+      photoMark: '#516283',
       background: '#F4F5F8',
       surface: '#FDFDFF',
       surfaceMuted: '#EBEDF2',

@@ -34,13 +34,13 @@ function createFakePhotoPicker(files: FakeFiles): FakePhotoPicker {
   let isDenied = false;
   const addFiles = (images: Uint8Array[]) => images.map((bytes) => files.addTemporaryFile(bytes));
 
-  async function respond(): Promise<PickResult> {
+  async function takeResponse(): Promise<PickResult> {
     return isDenied ? { status: 'denied' } : (responses.shift()?.() ?? { status: 'cancelled' });
   }
 
   return {
-    takePhoto: respond,
-    pickFromGallery: respond,
+    takePhoto: takeResponse,
+    pickFromGallery: takeResponse,
     takePendingUris: async () => pendingUris.splice(0),
     queueImages: (...images) => {
       responses.push(async () => ({ status: 'picked', uris: addFiles(images) }));

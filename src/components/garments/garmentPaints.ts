@@ -50,26 +50,30 @@ export function getGarmentPaints(colour: string | null): Record<PaintName, Paint
   const fabric = colour ?? MATERIALS.undyed;
   const isDark = getLuma(fabric) < DARK_FABRIC_LUMA;
   const isPale = getLuma(fabric) > PALE_FABRIC_LUMA;
-  const darken = (fraction: number): string => mixColours(fabric, MATERIALS.shade, fraction);
-  const lighten = (fraction: number): string => mixColours(fabric, MATERIALS.highlight, fraction);
-  const outline = { stroke: isDark ? lighten(0.14) : darken(0.4), strokeWidth: OUTLINE_WIDTH };
+  const darkenFabric = (fraction: number): string => mixColours(fabric, MATERIALS.shade, fraction);
+  const lightenFabric = (fraction: number): string =>
+    mixColours(fabric, MATERIALS.highlight, fraction);
+  const outline = {
+    stroke: isDark ? lightenFabric(0.14) : darkenFabric(0.4),
+    strokeWidth: OUTLINE_WIDTH,
+  };
   const seam = {
     fill: 'none',
-    stroke: isDark ? lighten(0.2) : darken(0.27),
+    stroke: isDark ? lightenFabric(0.2) : darkenFabric(0.27),
     strokeWidth: SEAM_WIDTH,
   };
   return {
     fabric: { ...outline, fill: fabric },
-    trim: { ...outline, fill: isDark ? lighten(0.05) : darken(0.05) },
-    lining: { ...outline, fill: darken(isDark ? 0.6 : 0.26) },
+    trim: { ...outline, fill: isDark ? lightenFabric(0.05) : darkenFabric(0.05) },
+    lining: { ...outline, fill: darkenFabric(isDark ? 0.6 : 0.26) },
     shadow: { fill: MATERIALS.shade, fillOpacity: isDark ? 0.24 : 0.1 },
     seam,
     stitch: { ...seam, strokeWidth: 0.9, strokeDasharray: '2.4 2.6' },
-    knit: { ...seam, stroke: isDark ? lighten(0.12) : darken(0.15) },
-    fringe: { fill: 'none', stroke: darken(0.16), strokeWidth: 2.4 },
-    button: { ...outline, fill: lighten(isDark ? 0.4 : 0.6), strokeWidth: 0.8 },
+    knit: { ...seam, stroke: isDark ? lightenFabric(0.12) : darkenFabric(0.15) },
+    fringe: { fill: 'none', stroke: darkenFabric(0.16), strokeWidth: 2.4 },
+    button: { ...outline, fill: lightenFabric(isDark ? 0.4 : 0.6), strokeWidth: 0.8 },
     sole: { ...outline, fill: MATERIALS.rubber, stroke: MATERIALS.rubberOutline },
-    lace: { fill: 'none', stroke: isPale ? darken(0.3) : MATERIALS.rubber, strokeWidth: 3.2 },
+    lace: { fill: 'none', stroke: isPale ? darkenFabric(0.3) : MATERIALS.rubber, strokeWidth: 3.2 },
     leather: { ...outline, fill: MATERIALS.leather, stroke: MATERIALS.leather },
     metal: { fill: MATERIALS.brass, stroke: MATERIALS.brassOutline, strokeWidth: 0.8 },
     wire: { fill: 'none', stroke: MATERIALS.brassOutline, strokeWidth: 3.2 },

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { use, useState, type ReactElement } from 'react';
-import { findById } from '../../domain/collections';
+import { getItemIcon } from '../../domain/categories';
 import { getColourValue } from '../../domain/colours';
 import { getDisplayedPhoto } from '../../domain/itemPhoto';
 import type { ClothingItem, ItemPhoto } from '../../domain/records';
@@ -23,20 +23,25 @@ const FILL_STYLE = { width: '100%', height: '100%' } as const;
 /** Fits the whole photo into its parent; without a readable photo, the category's icon. */
 export function ItemImage({ item, isFullSize = false, onLoadEnd }: Props): ReactElement {
   const { resolveUri, categories } = use(ItemImageContext);
-  const [failedPath, setFailedPath] = useState<string | null>(null);
+  const [failedPath, setFailedPath] = useState<string>();
   const photo = getDisplayedPhoto(item);
   const path = isFullSize ? photo?.uri : photo?.thumbnailUri;
 
-  if (path === undefined || path === failedPath) {
-    const icon = findById(categories, item.categoryId)?.icon ?? 'hanger';
-    return <GarmentIllustration icon={icon} colour={getColourValue(item.colour)} />;
+  const uri = path === undefined || path === failedPath ? null : resolveUri(path);
+  if (uri === null) {
+    return (
+      <GarmentIllustration
+        icon={getItemIcon(categories, item)}
+        colour={getColourValue(item.colour)}
+      />
+    );
   }
   return (
     <Image
       testID="item-photo"
       accessible={false}
       accessibilityLabel=""
-      source={{ uri: resolveUri(path) }}
+      source={{ uri }}
       recyclingKey={path}
       contentFit="contain"
       cachePolicy="memory"

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import type { ClothingItem } from '../../domain/records';
-import { getColour, RADIUS } from '../../theme/tokens';
-import { Icon } from '../Icon';
+import { IconCircle } from '../IconCircle';
 
 /** The favourite, laundry and archive badges of an item. */
 export function ItemStatusIcons({ item }: { item: ClothingItem }): ReactElement {
@@ -10,35 +9,16 @@ export function ItemStatusIcons({ item }: { item: ClothingItem }): ReactElement 
     <>
       {item.isFavourite && <FavouriteMark />}
       {item.isInLaundry && !item.archive && (
-        <StatusCircle>
-          <Icon name="water" size={13} colour="primary" />
-        </StatusCircle>
+        <IconCircle icon="water" colour="primary" fill="surface" />
       )}
-      {item.archive && (
-        <StatusCircle>
-          <Icon name="archive" size={13} colour="textMuted" />
-        </StatusCircle>
-      )}
+      {item.archive && <IconCircle icon="archive" colour="textMuted" fill="surface" />}
     </>
   );
 }
 
 export function FavouriteMark(): ReactElement {
-  return (
-    <StatusCircle>
-      <Icon name="heart" size={13} colour="accent" />
-    </StatusCircle>
-  );
+  return <IconCircle icon="heart" colour="accent" fill="surface" />;
 }
-
-export const StatusCircle = styled.View`
-  width: 24px;
-  height: 24px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${RADIUS.full}px;
-  background-color: ${getColour('surface')};
-`;
 
 /** Positions badges in the top leading corner of a picture. */
 export const StatusCorner = styled.View`

@@ -4,18 +4,19 @@ import { getUnavailableLabel } from '../../domain/items';
 import type { ClothingItem, Layout } from '../../domain/records';
 import { joinParts } from '../../domain/text';
 import { ColourDot } from '../ColourDot';
+import { GridCaption } from '../GridCaption';
 import { Fill, Row } from '../layout';
 import { CheckMark, SelectionOutline } from '../selectionMarks';
 import { Text } from '../Text';
-import { CardCaption, getNameLineCount, GridCaption, TILE_FRAMES } from '../tileFrames';
+import { CardCaption, getNameLineCount, TILE_FRAMES } from '../tileFrames';
 import { ItemStatusIcons, StatusCorner } from './ItemStatusIcons';
 import { ItemThumbnail } from './ItemThumbnail';
 
 interface Props {
   item: ClothingItem;
   layout?: Layout;
-  /** Shown instead of the colour's name. */
-  caption?: string;
+  /** Shown instead of the colour's name. Null omits the line in a grid. */
+  caption?: string | null;
   /** When set, the tile is a checkbox. */
   isSelected?: boolean;
   /** Pass stable callbacks: the tile is memoised. */
@@ -67,9 +68,7 @@ function RowContent({ item, caption, isSelected }: ContentProps): ReactElement {
         </Text>
       </Fill>
       <ItemStatusIcons item={item} />
-      <TrailingCaption>
-        <Caption item={item} caption={caption} />
-      </TrailingCaption>
+      <TrailingCaption item={item} caption={caption} />
       {isSelected && <CheckMark />}
     </>
   );
@@ -94,33 +93,30 @@ function PictureContent({ item, caption, isSelected, layout }: ContentProps): Re
               {item.name}
             </Text>
           </Fill>
-          <TrailingCaption>
-            <Caption item={item} caption={caption} />
-          </TrailingCaption>
+          <TrailingCaption item={item} caption={caption} />
         </CardCaption>
       ) : (
-        <GridCaption>
-          <Text variant="label" numberOfLines={getNameLineCount()}>
-            {item.name}
-          </Text>
-          <Caption item={item} caption={caption} />
-        </GridCaption>
+        <GridCaption
+          title={item.name}
+          detail={caption === null ? undefined : (caption ?? item.colour ?? '')}
+          leading={<ColourDot colour={item.colour} />}
+        />
       )}
     </>
   );
 }
 
-function Caption({ item, caption }: ContentProps): ReactElement {
+function TrailingCaption({ item, caption }: ContentProps): ReactElement {
   return (
-    <Row $gap={5}>
+    <TrailingRow $gap={5}>
       <ColourDot colour={item.colour} />
-      <Text variant="caption" colour="textMuted" numberOfLines={1}>
+      <Text variant="caption" colour="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
         {caption ?? item.colour}
       </Text>
-    </Row>
+    </TrailingRow>
   );
 }
 
-const TrailingCaption = styled.View`
+const TrailingRow = styled(Row)`
   max-width: 26%;
 `;

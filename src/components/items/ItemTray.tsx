@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import type { ClothingItem } from '../../domain/records';
 import { getColour, RADIUS } from '../../theme/tokens';
 import { ChipRow } from '../ChipRow';
-import { Icon } from '../Icon';
+import { IconCircle } from '../IconCircle';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { ItemThumbnail } from './ItemThumbnail';
@@ -33,7 +33,7 @@ export function ItemTray({ items, emptyMessage, onRemove }: Props): ReactElement
         <Entry key={item.id} aria-label={`Remove ${item.name}`} onPress={() => onRemove(item.id)}>
           <ItemThumbnail item={item} size={THUMBNAIL_SIZE} />
           <RemoveMark>
-            <Icon name="close" size={13} colour="surface" />
+            <IconCircle icon="close" colour="onPhotoMark" fill="photoMark" diameter={20} />
           </RemoveMark>
         </Entry>
       ))}
@@ -57,10 +57,4 @@ const RemoveMark = styled.View`
   position: absolute;
   top: 0;
   right: 0;
-  width: 20px;
-  height: 20px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${RADIUS.full}px;
-  background-color: ${getColour('textMuted')};
 `;

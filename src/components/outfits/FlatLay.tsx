@@ -1,18 +1,18 @@
 import { use, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { getBounds, type Piece } from '../../domain/flatLay/geometry';
+import { getBounds, type LayoutPiece } from '../../domain/flatLay/geometry';
 import { resolvePlacements } from '../../domain/flatLay/resolvePlacements';
 import type { ClothingItem, Placement } from '../../domain/records';
 import { ItemImage } from '../items/ItemImage';
 import { ItemImageContext } from '../items/ItemImageContext';
-import { createPiece } from './createPiece';
+import { createLayoutPiece } from './createLayoutPiece';
 
 interface Props {
   items: ClothingItem[];
   /** The stored arrangement; empty for the automatic layout. */
   placements: readonly Placement[];
   isFullSize?: boolean;
-  /** Called once for each item that has a photo. */
+  /** Called once for each item that has a photo file. */
   onPhotoLoadEnd?: () => void;
 }
 
@@ -22,7 +22,7 @@ const PLAIN_PHOTO_STYLE: ViewStyle = { borderRadius: 6, overflow: 'hidden' };
 /** Draws the items in percentages of a square parent, so it needs no measurement. */
 export function FlatLay({ items, placements, isFullSize, onPhotoLoadEnd }: Props): ReactElement {
   const { categories } = use(ItemImageContext);
-  const pieces = items.map((item) => createPiece(categories, item));
+  const pieces = items.map((item) => createLayoutPiece(categories, item));
   return (
     <>
       {resolvePlacements(pieces, placements).map((placement, layerIndex) => {
@@ -38,7 +38,7 @@ export function FlatLay({ items, placements, isFullSize, onPhotoLoadEnd }: Props
   );
 }
 
-function getPieceStyle(piece: Piece, placement: Placement): ViewStyle {
+function getPieceStyle(piece: LayoutPiece, placement: Placement): ViewStyle {
   const { left, top, width, height } = getBounds(placement, piece.aspectRatio);
   return {
     position: 'absolute',

@@ -24,6 +24,9 @@ export function Overlay({ title, alignment, onClose, children }: Props): ReactEl
   // A layout effect runs before the portal mounts, so an `autoFocus` field inside keeps its focus.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  // People tap outside a field to hide the keyboard, which must not discard what they typed.
+  const handleScrimPress = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
+
   return (
     <Portal>
       <Animated.View
@@ -34,7 +37,7 @@ export function Overlay({ title, alignment, onClose, children }: Props): ReactEl
         entering={ENTERING}
         style={StyleSheet.absoluteFill}
       >
-        <Scrim aria-hidden tabIndex={-1} onPress={onClose} />
+        <Scrim testID="scrim" aria-hidden tabIndex={-1} onPress={handleScrimPress} />
         <Frame
           behavior="padding"
           style={{ justifyContent: alignment, paddingTop: insets.top + 12 }}

@@ -5,6 +5,7 @@
 import {
   createContext,
   use,
+  useCallback,
   useId,
   useLayoutEffect,
   useState,
@@ -12,31 +13,47 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { removeWhere, upsertRecord } from '../../domain/collections';
+import { PortalLayer } from './PortalLayer';
 
-type Layers = Record<string, ReactNode>;
+interface Layer {
+  id: string;
+  content: ReactNode;
+  /** True from when its portal unmounts until the exit transition ends. */
+  isClosing: boolean;
+}
 
-const SetLayersContext = createContext<(update: (layers: Layers) => Layers) => void>(() => {
+const SetLayersContext = createContext<(update: (layers: Layer[]) => Layer[]) => void>(() => {
   throw new Error('Portal requires a PortalHost ancestor');
 });
 
-/** Draws each portal over `children`, and hides all but the top layer from screen readers. */
+/** Draws each portal over `children`, and hides all but the top open layer from screen readers. */
 export function PortalHost({ children }: { children: ReactNode }): ReactElement {
-  const [layers, setLayers] = useState<Layers>({});
-  const entries = Object.entries(layers);
+  const [layers, setLayers] = useState<Layer[]>([]);
+  const topLayer = layers.findLast(({ isClosing }) => !isClosing);
+  const removeLayer = useCallback(
+    (id: string) => setLayers((current) => removeWhere(current, (layer) => layer.id === id)),
+    [],
+  );
   return (
     <SetLayersContext value={setLayers}>
-      <View style={StyleSheet.absoluteFill} collapsable={false} aria-hidden={entries.length > 0}>
+      <View
+        style={StyleSheet.absoluteFill}
+        collapsable={false}
+        aria-hidden={topLayer !== undefined}
+      >
         {children}
       </View>
-      {entries.map(([id, content], index) => (
-        <View
-          key={id}
-          style={StyleSheet.absoluteFill}
-          collapsable={false}
-          aria-hidden={index < entries.length - 1}
+      {layers.map((layer) => (
+        <PortalLayer
+          key={layer.id}
+          id={layer.id}
+          isTop={layer === topLayer}
+          isClosing={layer.isClosing}
+          onClosed={removeLayer}
         >
-          {content}
-        </View>
+          {layer.content}
+        </PortalLayer>
       ))}
     </SetLayersContext>
   );
@@ -50,12 +67,12 @@ export function Portal({ children }: { children: ReactNode }): null {
   const id = useId();
   const setLayers = use(SetLayersContext);
   useLayoutEffect(() => {
-    setLayers((layers) => ({ ...layers, [id]: children }));
+    setLayers((layers) => upsertRecord(layers, { id, content: children, isClosing: false }));
   }, [id, children, setLayers]);
   useLayoutEffect(
     () => () =>
       setLayers((layers) =>
-        Object.fromEntries(Object.entries(layers).filter(([key]) => key !== id)),
+        layers.map((layer) => (layer.id === id ? { ...layer, isClosing: true } : layer)),
       ),
     [id, setLayers],
   );

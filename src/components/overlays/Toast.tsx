@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { getColour, GUTTER, MIN_TOUCH_SIZE, RADIUS, SHADOW } from '../../theme/tokens';
@@ -17,6 +17,7 @@ interface Props {
 }
 
 const ENTERING = FadeInDown.duration(180);
+const EXITING = FadeOut.duration(160);
 /** Clears the tab bar and the footer of a screen. */
 const BOTTOM_OFFSET = 84;
 
@@ -26,6 +27,7 @@ export function Toast({ message, action }: Props): ReactElement {
     <Frame behavior="padding" pointerEvents="box-none">
       <Pill
         entering={ENTERING}
+        exiting={EXITING}
         pointerEvents={action ? 'auto' : 'none'}
         style={[SHADOW.floating, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}
       >

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import type { AppData } from '../../domain/appData';
 import { findById } from '../../domain/collections';
 import { toLocalDate } from '../../domain/dates';
-import { SEASON_LABELS } from '../../domain/items';
+import { formatSeasons } from '../../domain/items';
 import { formatPriceInput } from '../../domain/prices';
 import type { ClothingItem } from '../../domain/records';
 import { indexWearDatesByItem } from '../../domain/wearHistory';
@@ -31,7 +31,7 @@ const COLUMNS: Record<string, GetCell> = {
   Size: (item) => item.size,
   Price: (item) => formatPriceInput(item.price),
   'Purchase date': (item) => item.purchaseDate,
-  Seasons: (item) => item.seasons.map((season) => SEASON_LABELS[season]).join(', '),
+  Seasons: (item) => formatSeasons(item.seasons),
   Tags: (item) => item.tags.join(', '),
   Location: (item) => item.location,
   Favourite: (item) => formatFlag(item.isFavourite),

@@ -1,12 +1,8 @@
+import { hasSameIds } from '../collections';
 import type { WearEntry } from '../records';
 
 /** What is worn or planned: a saved outfit with its items, or loose items. */
 export type WearSelection = Pick<WearEntry, 'itemIds' | 'outfitId'>;
-
-/** Compares lists of distinct ids, ignoring order. */
-export function hasSameIds(first: readonly string[], second: readonly string[]): boolean {
-  return first.length === second.length && first.every((id) => second.includes(id));
-}
 
 /** True when `entry` has the saved outfit of `selection`, or exactly its items. */
 export function matchesSelection(entry: WearEntry, selection: WearSelection): boolean {

@@ -1,10 +1,11 @@
 /** One-tap logging, which reuses an entry of today where it can. */
 import type { AppData, ChangeContext } from '../appData';
+import { hasSameIds } from '../collections';
 import { MAX_OUTFIT_ITEMS } from '../limits';
 import type { WearEntry } from '../records';
 import { listEntriesOn, listWornEntriesOn } from '../wearHistory';
 import { saveWear } from '../wears';
-import { hasSameIds, type WearSelection } from './selection';
+import type { WearSelection } from './selection';
 
 function isSingleItem({ itemIds, outfitId }: WearSelection): boolean {
   return itemIds.length === 1 && outfitId === null;

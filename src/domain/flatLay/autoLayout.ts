@@ -3,12 +3,13 @@
  * bottoms and one-pieces, and accessories fill the shorter column. Space is shared by weight.
  */
 import type { GarmentRole } from '../garments';
+import { sumValues } from '../numbers';
 import type { Placement } from '../records';
-import { getBounds, type Piece, type Rectangle } from './geometry';
+import { getBounds, type Bounds, type LayoutPiece } from './geometry';
 import { fitCascade, fitGrid } from './regions';
 
 /** The pieces of one horizontal band of a column. */
-type Band = Piece[];
+type Band = LayoutPiece[];
 
 const WEIGHT: Record<GarmentRole, number> = {
   onePiece: 1.6,
@@ -27,11 +28,7 @@ const MIN_BAND_SHARE = 0.22;
 /** The least weight of a column that has shoes, so that they stay low when they are alone in it. */
 const MIN_FOOTWEAR_COLUMN_WEIGHT = 1.2;
 
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
-function sumWeights(pieces: Piece[]): number {
+function sumWeights(pieces: LayoutPiece[]): number {
   return sumValues(pieces.map(({ role }) => WEIGHT[role]));
 }
 
@@ -44,8 +41,8 @@ function isCascade(band: Band): boolean {
   );
 }
 
-function splitIntoColumns(pieces: Piece[]): Band[][] {
-  const selectRoles = (...roles: GarmentRole[]): Piece[] =>
+function splitIntoColumns(pieces: LayoutPiece[]): Band[][] {
+  const selectRoles = (...roles: GarmentRole[]): LayoutPiece[] =>
     roles.flatMap((role) => pieces.filter((piece) => piece.role === role));
   const upper = selectRoles('outerwear', 'top');
   const long = selectRoles('onePiece', 'bottom');
@@ -54,8 +51,8 @@ function splitIntoColumns(pieces: Piece[]): Band[][] {
   if (upper.length === 0 || long.length === 0) {
     return [[upper], [small, footwear], [long]];
   }
-  const leftSmall: Piece[] = [];
-  const rightSmall: Piece[] = [];
+  const leftSmall: LayoutPiece[] = [];
+  const rightSmall: LayoutPiece[] = [];
   for (const piece of small) {
     const leftWeight = sumWeights([...upper, ...footwear, ...leftSmall]);
     (leftWeight < sumWeights([...long, ...rightSmall]) ? leftSmall : rightSmall).push(piece);
@@ -83,7 +80,7 @@ function layOutColumn(bands: Band[], left: number, width: number): Placement[] {
 }
 
 /** Scales and centres the composition inside the margins. */
-function centreOnCanvas(placements: Placement[], bounds: Rectangle[]): Placement[] {
+function centreOnCanvas(placements: Placement[], bounds: Bounds[]): Placement[] {
   const left = Math.min(...bounds.map((box) => box.left));
   const top = Math.min(...bounds.map((box) => box.top));
   const right = Math.max(...bounds.map((box) => box.left + box.width));
@@ -98,7 +95,7 @@ function centreOnCanvas(placements: Placement[], bounds: Rectangle[]): Placement
 }
 
 /** Returns one placement for each piece, back to front. */
-export function computeAutoLayout(pieces: Piece[]): Placement[] {
+export function computeAutoLayout(pieces: LayoutPiece[]): Placement[] {
   const columns = splitIntoColumns(pieces).filter((bands) => bands.flat().length > 0);
   const weights = columns.map((bands) => sumWeights(bands.flat()) ** 0.7);
   const totalWeight = sumValues(weights);

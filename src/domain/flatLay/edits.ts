@@ -1,4 +1,5 @@
 /** Edits to the placements of a flat lay. Functions marked as worklets also run on the UI thread. */
+import { clampValue } from '../numbers';
 import type { Placement } from '../records';
 
 /** A relative change. `x` and `y` are in canvas sides, and `rotation` is in degrees. */
@@ -13,11 +14,6 @@ export interface Transform {
 const EDGE_MARGIN = 0.04;
 const MIN_SIZE = 0.08;
 const MAX_SIZE = 1.1;
-
-export function clampValue(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(maximum, Math.max(minimum, value));
-}
 
 export function transformPiece(
   placements: Placement[],

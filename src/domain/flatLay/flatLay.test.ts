@@ -3,8 +3,8 @@ import { PROPERTY_OPTIONS } from '../../../test/builders';
 import { computeAutoLayout } from './autoLayout';
 import { flipPiece, moveLayer, transformPiece } from './edits';
 import { getBounds, getOverlapArea } from './geometry';
-import { createHistory, pushState, redoStep, undoStep } from './history';
 import { resolvePlacements } from './resolvePlacements';
+import { createUndoHistory, pushState, redoStep, undoStep } from './undoHistory';
 
 const ROLES = ['top', 'bottom', 'onePiece', 'outerwear', 'footwear', 'accessory', 'other'];
 
@@ -59,7 +59,7 @@ function checkPieces(assertion) {
 function checkEdits(assertion) {
   return fc.assert(
     fc.property(piecesArbitrary, fc.array(editArbitrary), (pieces, edits) => {
-      let history = createHistory(computeAutoLayout(pieces));
+      let history = createUndoHistory(computeAutoLayout(pieces));
       for (const edit of edits) {
         const next = pushState(history, edit(resolvePlacements(pieces, history.present)));
         if (next !== history) {

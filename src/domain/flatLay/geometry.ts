@@ -2,7 +2,7 @@ import type { GarmentRole } from '../garments';
 import type { Placement } from '../records';
 
 /** What the layout needs to know about an item. */
-export interface Piece {
+export interface LayoutPiece {
   itemId: string;
   role: GarmentRole;
   /** Width / height of its picture. */
@@ -12,7 +12,7 @@ export interface Piece {
 }
 
 /** In fractions of the canvas side. */
-export interface Rectangle {
+export interface Bounds {
   left: number;
   top: number;
   width: number;
@@ -23,14 +23,14 @@ export interface Rectangle {
 export function getBounds(
   placement: Pick<Placement, 'x' | 'y' | 'size'>,
   aspectRatio: number,
-): Rectangle {
+): Bounds {
   'worklet';
   const width = placement.size * Math.min(1, aspectRatio);
   const height = placement.size / Math.max(1, aspectRatio);
   return { left: placement.x - width / 2, top: placement.y - height / 2, width, height };
 }
 
-export function getOverlapArea(first: Rectangle, second: Rectangle): number {
+export function getOverlapArea(first: Bounds, second: Bounds): number {
   const right = Math.min(first.left + first.width, second.left + second.width);
   const bottom = Math.min(first.top + first.height, second.top + second.height);
   const width = right - Math.max(first.left, second.left);

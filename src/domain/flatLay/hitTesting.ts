@@ -1,12 +1,9 @@
 /** Finds what a touch on the canvas controls. Points are in canvas sides. All are worklets. */
+import type { Point } from '../imaging/types';
+import { clampValue } from '../numbers';
 import type { Placement } from '../records';
-import { clampValue, type Transform } from './edits';
+import type { Transform } from './edits';
 import { getBounds } from './geometry';
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 export type Handle = 'resize' | 'rotate';
 

@@ -1,7 +1,8 @@
 /** Fits pieces into one rectangular region of the canvas. */
 import type { GarmentRole } from '../garments';
+import { sumValues } from '../numbers';
 import type { Placement } from '../records';
-import { createPlacement, type Piece, type Rectangle } from './geometry';
+import { createPlacement, type Bounds, type LayoutPiece } from './geometry';
 
 /** The largest size of each role, so that a hat is never as large as a coat. */
 export const MAX_SIZE: Record<GarmentRole, number> = {
@@ -20,7 +21,7 @@ const CELL_FILL = 0.92;
 /** The side of each piece in a cascade, as a fraction of the region. */
 const CASCADE_FILL = 0.74;
 
-function fitPiece(piece: Piece, cell: Rectangle): Placement {
+function fitPiece(piece: LayoutPiece, cell: Bounds): Placement {
   const { aspectRatio, role } = piece;
   const maxWidth = Math.min(cell.width * CELL_FILL, role === 'bottom' ? MAX_BOTTOM_WIDTH : 1);
   const size = Math.min(
@@ -36,7 +37,7 @@ function fitPiece(piece: Piece, cell: Rectangle): Placement {
   );
 }
 
-function fitColumns(pieces: Piece[], region: Rectangle, columnCount: number): Placement[] {
+function fitColumns(pieces: LayoutPiece[], region: Bounds, columnCount: number): Placement[] {
   const width = region.width / columnCount;
   const height = region.height / Math.ceil(pieces.length / columnCount);
   return pieces.map((piece, index) => {
@@ -48,18 +49,18 @@ function fitColumns(pieces: Piece[], region: Rectangle, columnCount: number): Pl
 }
 
 function sumSizes(placements: Placement[]): number {
-  return placements.reduce((sum, { size }) => sum + size, 0);
+  return sumValues(placements.map(({ size }) => size));
 }
 
 /** Fits `pieces` into the grid that shows them largest. A short last row is centred. */
-export function fitGrid(pieces: Piece[], region: Rectangle): Placement[] {
+export function fitGrid(pieces: LayoutPiece[], region: Bounds): Placement[] {
   return pieces
     .map((_, index) => fitColumns(pieces, region, index + 1))
     .reduce((best, grid) => (sumSizes(grid) > sumSizes(best) ? grid : best), []);
 }
 
 /** Puts `back` in the top left of `region`, and `front` over it in the bottom right. */
-export function fitCascade(back: Piece, front: Piece, region: Rectangle): Placement[] {
+export function fitCascade(back: LayoutPiece, front: LayoutPiece, region: Bounds): Placement[] {
   const width = region.width * CASCADE_FILL;
   const height = region.height * CASCADE_FILL;
   const frontCell = {

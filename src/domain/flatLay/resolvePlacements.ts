@@ -1,6 +1,12 @@
 import type { Placement } from '../records';
 import { computeAutoLayout } from './autoLayout';
-import { createPlacement, getBounds, getOverlapArea, type Piece, type Rectangle } from './geometry';
+import {
+  createPlacement,
+  getBounds,
+  getOverlapArea,
+  type Bounds,
+  type LayoutPiece,
+} from './geometry';
 import { MAX_SIZE } from './regions';
 
 const CANDIDATE_STEPS = [0, 0.25, 0.5, 0.75, 1];
@@ -8,7 +14,7 @@ const ADDED_PIECE_SCALE = 0.6;
 const EDGE_MARGIN = 0.03;
 
 /** Returns the position on a coarse grid where `piece` covers the least of `occupied`. */
-function findEmptiestPlacement(piece: Piece, occupied: Rectangle[]): Placement {
+function findEmptiestPlacement(piece: LayoutPiece, occupied: Bounds[]): Placement {
   const size = MAX_SIZE[piece.role] * ADDED_PIECE_SCALE;
   const { width, height } = getBounds({ x: 0, y: 0, size }, piece.aspectRatio);
   const getCentre = (step: number, side: number): number =>
@@ -31,7 +37,10 @@ function findEmptiestPlacement(piece: Piece, occupied: Rectangle[]): Placement {
  * Returns one placement for each piece, back to front: the automatic layout when nothing is
  * `stored`, otherwise the stored placements with each other piece in the emptiest position.
  */
-export function resolvePlacements(pieces: Piece[], stored: readonly Placement[]): Placement[] {
+export function resolvePlacements(
+  pieces: LayoutPiece[],
+  stored: readonly Placement[],
+): Placement[] {
   const aspectRatios = new Map(pieces.map((piece) => [piece.itemId, piece.aspectRatio]));
   const placements = stored.filter(({ itemId }) => aspectRatios.has(itemId));
   if (placements.length === 0) {

@@ -1,10 +1,11 @@
 /** Explains an idea with the scoring terms that contributed most to it. */
+import { listPairs } from '../collections';
 import type { ColourName } from '../colours';
 import { formatDuration } from '../formatters';
 import type { Weather } from '../records';
 import { formatCount } from '../text';
 import { getHarmony, isNeutral } from './colourHarmony';
-import { getColourValue, getRecencyValue, WEIGHTS, type Piece, type Scorer } from './scoring';
+import { getHarmonyValue, getRecencyValue, WEIGHTS, type Piece, type Scorer } from './scoring';
 
 const MAX_SENTENCE_COUNT = 2;
 const FREQUENT_WEAR_COUNT = 3;
@@ -15,12 +16,6 @@ interface Reason {
   /** The weighted value of the term for the piece or pair that `text` names. */
   contribution: number;
   text: string;
-}
-
-export function listPairs<Value>(values: readonly Value[]): [Value, Value][] {
-  return values.flatMap((first, index) =>
-    values.slice(index + 1).map((second): [Value, Value] => [first, second]),
-  );
 }
 
 function explainPairing(scorer: Scorer, first: Piece, second: Piece): Reason | null {
@@ -36,7 +31,7 @@ function explainPairing(scorer: Scorer, first: Piece, second: Piece): Reason | n
   const text =
     count.outfitCount > 0
       ? `You pair ${names} in ${formatCount(count.outfitCount, 'saved outfit')}.`
-      : `You’ve worn ${names} before.`;
+      : `You've worn ${names} before.`;
   return { contribution, text };
 }
 
@@ -44,7 +39,7 @@ function explainColour(first: Piece, second: Piece): Reason | null {
   if (!first.colour || !second.colour) {
     return null;
   }
-  const contribution = WEIGHTS.colour * getColourValue(first, second);
+  const contribution = WEIGHTS.colour * getHarmonyValue(first, second);
   const [accent, base] = isNeutral(first.colour)
     ? [second.colour, first.colour]
     : [first.colour, second.colour];

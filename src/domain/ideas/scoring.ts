@@ -3,16 +3,16 @@
  * outfits of different sizes are comparable. Each is a weighted sum of the terms in `WEIGHTS`.
  */
 import type { AppData } from '../appData';
-import { indexById } from '../collections';
+import { getItemRole } from '../categories';
 import { matchColourName, type ColourName } from '../colours';
 import { toDayNumber } from '../dates';
-import { GARMENTS, type GarmentRole } from '../garments';
+import type { GarmentRole } from '../garments';
 import type { ClothingItem, Weather } from '../records';
+import { isNameUnsuitable } from '../weather';
 import { getHarmony, HARMONY_VALUES } from './colourHarmony';
 import { hasFormalityClash } from './formality';
-import { createHistory, createOccasionMatcher, type History } from './history';
 import { isPairBlocked } from './pairingRules';
-import { isNameUnsuitable } from '../weather';
+import { createOccasionMatcher, createUsageHistory, type UsageHistory } from './usageHistory';
 
 export const WEIGHTS = {
   /** Pair term: how often two pieces appear together in saved outfits and wears. */
@@ -60,7 +60,7 @@ export interface Piece {
 }
 
 export interface Scorer {
-  history: History;
+  history: UsageHistory;
   createPiece: (item: ClothingItem) => Piece;
   /** Returns false when a pairing rule separates `piece` from one of `others`. */
   canCombine: (piece: Piece, others: readonly Piece[]) => boolean;
@@ -76,7 +76,7 @@ export function getRecencyValue(daysSinceWorn: number | null): number {
   return Math.min(daysSinceWorn / FULL_RECENCY_DAYS, 1) - RECENT_WEAR_PENALTY / daysSinceWorn;
 }
 
-export function getColourValue(first: Piece, second: Piece): number {
+export function getHarmonyValue(first: Piece, second: Piece): number {
   return HARMONY_VALUES[getHarmony(first.colour, second.colour)];
 }
 
@@ -106,10 +106,9 @@ function createRotationTerm({ today, shuffle }: Conditions): (itemId: string) =>
 
 export function createScorer(data: AppData, conditions: Conditions): Scorer {
   const { today, weather, occasionId } = conditions;
-  const history = createHistory(data, today);
+  const history = createUsageHistory(data, today);
   const matchesOccasion = createOccasionMatcher(data, occasionId);
   const getRotationValue = createRotationTerm(conditions);
-  const categoriesById = indexById(data.categories);
 
   function createPiece(item: ClothingItem): Piece {
     const suitsOccasion = matchesOccasion(item);
@@ -118,7 +117,7 @@ export function createScorer(data: AppData, conditions: Conditions): Scorer {
       WEIGHTS.recency * getRecencyValue(history.getDaysSinceWorn(item.id)) +
       WEIGHTS.weather * (weather && isNameUnsuitable(item, weather) ? -1 : 0) +
       WEIGHTS.rotation * getRotationValue(item.id);
-    const { role } = GARMENTS[categoriesById.get(item.categoryId)?.icon ?? 'hanger'];
+    const role = getItemRole(data.categories, item);
     return { item, role, colour: matchColourName(item.colour), suitsOccasion, score };
   }
 
@@ -133,7 +132,7 @@ export function createScorer(data: AppData, conditions: Conditions): Scorer {
     const isMismatched = pairingValue === 0 && hasFormalityClash(first.item, second.item);
     return (
       WEIGHTS.pairing * pairingValue +
-      WEIGHTS.colour * getColourValue(first, second) +
+      WEIGHTS.colour * getHarmonyValue(first, second) +
       WEIGHTS.formality * (isMismatched ? -1 : 0)
     );
   }

@@ -4,9 +4,9 @@ import { getItemRole } from '../categories';
 import { GARMENTS, type GarmentRole } from '../garments';
 import { getActiveItems } from '../items';
 import type { Weather } from '../records';
+import { suitsAnySeason, WEATHER_SEASONS } from '../weather';
 import { listOpenBaseRoles, type Pool } from './outfitSearch';
 import type { Piece } from './scoring';
-import { suitsAnySeason, WEATHER_SEASONS } from '../weather';
 
 export interface Shortage {
   title: string;
@@ -67,8 +67,8 @@ export function describeShortage(
   const nouns = roles.map((role) => ROLE_NOUNS[role]);
   const nounList = [nouns.slice(0, -1).join(', '), nouns.at(-1)].filter(Boolean).join(' and ');
   const categoryId = findCategoryId(data, roles[0]);
-  const requirement = `An idea needs a top and a bottom, or a dress${weather === 'cold' ? ', and outerwear when it’s cold' : ''}.`;
-  const categoryHint = categoryId ? '' : ' A category’s icon tells Cedar what it holds.';
+  const requirement = `An idea needs a top and a bottom, or a dress${weather === 'cold' ? ", and outerwear when it\'s cold" : ''}.`;
+  const categoryHint = categoryId ? '' : " A category's icon tells Cedar what it holds.";
   return {
     title: `You need ${nounList}`,
     message: explainAbsence(data, roles[0], weather) ?? requirement + categoryHint,

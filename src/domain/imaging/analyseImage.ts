@@ -1,5 +1,5 @@
 import { convertImageToLab, type LabImage } from './lab';
-import { buildPalette, type Palette } from './palette';
+import { quantiseImage, type QuantisedImage } from './quantiseImage';
 import { buildSuperpixelGraph, type SuperpixelGraph } from './superpixelGraph';
 import { findSuperpixels, type Superpixels } from './superpixels';
 import type { Task } from './task';
@@ -8,7 +8,7 @@ import type { RgbaImage } from './types';
 /** What segmentation needs to know about an image, whatever the brush strokes are. */
 export interface ImageAnalysis extends Superpixels {
   lab: LabImage;
-  palette: Palette;
+  palette: QuantisedImage;
   graph: SuperpixelGraph;
 }
 
@@ -19,7 +19,7 @@ export function* analyseImage(image: RgbaImage): Task<ImageAnalysis> {
   let analysis = analysisByImage.get(image);
   if (!analysis) {
     const lab = yield* convertImageToLab(image);
-    const palette = yield* buildPalette(lab);
+    const palette = yield* quantiseImage(lab);
     const superpixels = yield* findSuperpixels(lab);
     const graph = yield* buildSuperpixelGraph(lab, superpixels);
     analysis = { lab, palette, graph, ...superpixels };

@@ -26,7 +26,7 @@ const colour = fc.tuple(byte, byte, byte);
 const createFraction = (min: number, max: number) =>
   fc.integer({ min, max }).map((percent) => percent / 100);
 
-function segment(image: RgbaImage, strokes: BrushStroke[] = []): GarmentMask {
+function segmentImage(image: RgbaImage, strokes: BrushStroke[] = []): GarmentMask {
   return finishTask(computeMask(image, strokes));
 }
 
@@ -37,7 +37,7 @@ describe('without strokes', () => {
     fc.assert(
       fc.property(fc.tuple(colour, colour).filter(isContrasting), ([garment, background]) => {
         expect(
-          measureOverlap(segment(drawPhoto(SHIRT, garment, background)), SHIRT),
+          measureOverlap(segmentImage(drawPhoto(SHIRT, garment, background)), SHIRT),
         ).toBeGreaterThan(0.97);
       }),
       SLOW_PROPERTY_OPTIONS,
@@ -50,7 +50,7 @@ describe('without strokes', () => {
     fc.assert(
       fc.property(centre, centre, radius, radius, (x, y, radiusX, radiusY) => {
         const shape = createEllipse(x, y, radiusX, radiusY);
-        expect(measureOverlap(segment(drawPhoto(shape)), shape)).toBeGreaterThan(0.95);
+        expect(measureOverlap(segmentImage(drawPhoto(shape)), shape)).toBeGreaterThan(0.95);
       }),
       SLOW_PROPERTY_OPTIONS,
     );
@@ -71,7 +71,7 @@ describe('without strokes', () => {
       ),
     ],
   ])('finds %s', (_name, shape) => {
-    expect(measureOverlap(segment(drawPhoto(shape)), shape)).toBeGreaterThan(0.97);
+    expect(measureOverlap(segmentImage(drawPhoto(shape)), shape)).toBeGreaterThan(0.97);
   });
 
   it('keeps every stripe of a striped garment', () => {
@@ -79,7 +79,7 @@ describe('without strokes', () => {
       SHIRT(x, y) ? [NAVY, WHITE][Math.floor(y * 16) % 2] : FLOOR,
     );
 
-    expect(measureOverlap(segment(image), SHIRT)).toBeGreaterThan(0.97);
+    expect(measureOverlap(segmentImage(image), SHIRT)).toBeGreaterThan(0.97);
   });
 
   it('removes a chequered floor', () => {
@@ -87,18 +87,18 @@ describe('without strokes', () => {
       SHIRT(x, y) ? RED : [FLOOR, WHITE][(Math.floor(x * 9) + Math.floor(y * 12)) % 2],
     );
 
-    expect(measureOverlap(segment(image), SHIRT)).toBeGreaterThan(0.97);
+    expect(measureOverlap(segmentImage(image), SHIRT)).toBeGreaterThan(0.97);
   });
 
   it('drops a stray object of the same colour', () => {
-    const mask = segment(drawPhoto(joinShapes(SHIRT, createEllipse(0.84, 0.7, 0.06))));
+    const mask = segmentImage(drawPhoto(joinShapes(SHIRT, createEllipse(0.84, 0.7, 0.06))));
 
     expect(getLabelAt(mask, 0.84, 0.7)).toBe(0);
   });
 
   it('keeps a small logo that has the colour of the background', () => {
     const logo = createEllipse(0.6, 0.35, 0.03);
-    const mask = segment(drawPhoto((x, y) => SHIRT(x, y) && !logo(x, y)));
+    const mask = segmentImage(drawPhoto((x, y) => SHIRT(x, y) && !logo(x, y)));
 
     expect(getLabelAt(mask, 0.6, 0.35)).toBe(1);
   });
@@ -106,11 +106,11 @@ describe('without strokes', () => {
 
 describe('doubt', () => {
   it('is not raised for a clear garment', () => {
-    expect(segment(drawPhoto(SHIRT)).isDoubtful).toBe(false);
+    expect(segmentImage(drawPhoto(SHIRT)).isDoubtful).toBe(false);
   });
 
   it('is raised for a photo of the floor alone', () => {
-    expect(segment(drawPhoto(() => false)).isDoubtful).toBe(true);
+    expect(segmentImage(drawPhoto(() => false)).isDoubtful).toBe(true);
   });
 
   it('is raised for a shape that fades into the background', () => {
@@ -118,25 +118,27 @@ describe('doubt', () => {
       FLOOR.map((value) => value * (0.6 + 0.5 * Math.hypot(x - 0.5, y - 0.5))),
     );
 
-    expect(segment(image).isDoubtful).toBe(true);
+    expect(segmentImage(image).isDoubtful).toBe(true);
   });
 });
 
 describe('with strokes', () => {
-  it('removes a whole object from one dab on it', () => {
+  it('removes a whole object from one tap on it', () => {
     const bag = createBox(0.7, 0.5, 0.92, 0.75);
     const image = drawImage((x, y) => (SHIRT(x, y) ? NAVY : bag(x, y) ? RED : FLOOR));
-    expect(getLabelAt(segment(image), 0.8, 0.6)).toBe(1);
+    expect(getLabelAt(segmentImage(image), 0.8, 0.6)).toBe(1);
 
-    const mask = segment(image, [{ mode: 'remove', points: [{ x: 0.8, y: 0.62 }], radius: 0.025 }]);
+    const mask = segmentImage(image, [
+      { mode: 'remove', points: [{ x: 0.8, y: 0.62 }], radius: 0.025 },
+    ]);
 
     expect(measureOverlap(mask, SHIRT)).toBeGreaterThan(0.97);
   });
 
-  it('restores a whole dropped piece from one dab on it', () => {
+  it('restores a whole dropped piece from one tap on it', () => {
     const shape = joinShapes(SHIRT, createEllipse(0.84, 0.7, 0.08));
 
-    const mask = segment(drawPhoto(shape), [
+    const mask = segmentImage(drawPhoto(shape), [
       { mode: 'keep', points: [{ x: 0.84, y: 0.7 }], radius: 0.02 },
     ]);
 
@@ -144,11 +146,11 @@ describe('with strokes', () => {
   });
 
   it('lets a later stroke paint over an earlier one', () => {
-    const dab = { points: [{ x: 0.5, y: 0.5 }], radius: 0.05 };
+    const stroke = { points: [{ x: 0.5, y: 0.5 }], radius: 0.05 };
 
-    const mask = segment(drawPhoto(SHIRT), [
-      { ...dab, mode: 'remove' },
-      { ...dab, mode: 'keep' },
+    const mask = segmentImage(drawPhoto(SHIRT), [
+      { ...stroke, mode: 'remove' },
+      { ...stroke, mode: 'keep' },
     ]);
 
     expect(getLabelAt(mask, 0.5, 0.5)).toBe(1);
@@ -164,7 +166,7 @@ describe('with strokes', () => {
     });
     fc.assert(
       fc.property(fc.array(stroke, { maxLength: 4 }), (strokes) => {
-        const { data } = segment(image, strokes);
+        const { data } = segmentImage(image, strokes);
         const violations = finishTask(rasteriseStrokes(strokes, image)).filter(
           (constraint, pixel) => constraint !== 0 && data[pixel] !== Number(constraint === KEEP),
         );
@@ -180,7 +182,7 @@ describe('unusual input', () => {
     const side = fc.integer({ min: 1, max: 12 });
     fc.assert(
       fc.property(side, side, colour, (width, height, garment) => {
-        const mask = segment(
+        const mask = segmentImage(
           drawImage((x, y) => (SHIRT(x, y) ? garment : FLOOR), { width, height }),
         );
         expect(mask.data).toHaveLength(width * height);
@@ -190,6 +192,6 @@ describe('unusual input', () => {
   });
 
   it('rejects an image that is larger than the working size', () => {
-    expect(() => segment(drawImage(() => FLOOR, { width: 300, height: 2 }))).toThrow('300x2');
+    expect(() => segmentImage(drawImage(() => FLOOR, { width: 300, height: 2 }))).toThrow('300x2');
   });
 });

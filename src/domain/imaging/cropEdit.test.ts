@@ -11,7 +11,7 @@ import {
 } from './cropEdit';
 
 const CROP = { x: 0.25, y: 0.25, width: 0.5, height: 0.5 };
-const REACH = { x: 0.05, y: 0.05 };
+const HIT_RADIUS = { x: 0.05, y: 0.05 };
 const EPSILON = 1e-9;
 
 const distance = fc.double({ min: -2, max: 2, noNaN: true });
@@ -76,7 +76,7 @@ it.each([
   ['in the middle', { x: 0.5, y: 0.5 }, ['left', 'top', 'right', 'bottom']],
   ['far outside', { x: 0.1, y: 0.25 }, []],
 ])('finds the sides to move for a touch %s', (_name, point, expectedSides) => {
-  const entries = Object.entries(findCropHandle(CROP, point, REACH));
+  const entries = Object.entries(findCropHandle(CROP, point, HIT_RADIUS));
 
   expect(entries.filter(([, isMoved]) => isMoved).map(([side]) => side)).toEqual(expectedSides);
 });

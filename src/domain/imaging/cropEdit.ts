@@ -1,3 +1,4 @@
+import { clampValue } from '../numbers';
 import type { CropEdit, Point, Rectangle } from './types';
 
 /** The sides of the crop rectangle that a drag moves. With all four, the rectangle keeps its size. */
@@ -45,14 +46,14 @@ function dragRange(
   'worklet';
   const end = start + length;
   if (movesStart && movesEnd) {
-    return [Math.max(0, Math.min(1 - length, start + distance)), length];
+    return [clampValue(start + distance, 0, 1 - length), length];
   }
   if (movesStart) {
     const newStart = Math.max(0, Math.min(end - MINIMUM_CROP_SIDE, start + distance));
     return [newStart, end - newStart];
   }
   if (movesEnd) {
-    return [start, Math.min(1 - start, Math.max(MINIMUM_CROP_SIDE, length + distance))];
+    return [start, clampValue(length + distance, MINIMUM_CROP_SIDE, 1 - start)];
   }
   return [start, length];
 }
@@ -66,21 +67,24 @@ export function dragCrop(crop: Rectangle, handle: CropHandle, offset: Point): Re
 }
 
 /**
- * Returns the corner or side within `reach` of `point`, the whole rectangle for a point farther
+ * Returns the corner or side within `hitRadius` of `point`, the whole rectangle for a point farther
  * inside, and no side for a point farther outside.
  */
-export function findCropHandle(crop: Rectangle, point: Point, reach: Point): CropHandle {
+export function findCropHandle(crop: Rectangle, point: Point, hitRadius: Point): CropHandle {
   'worklet';
   const fromLeft = point.x - crop.x;
   const fromRight = crop.width - fromLeft;
   const fromTop = point.y - crop.y;
   const fromBottom = crop.height - fromTop;
-  if (Math.min(fromLeft, fromRight) < -reach.x || Math.min(fromTop, fromBottom) < -reach.y) {
+  if (
+    Math.min(fromLeft, fromRight) < -hitRadius.x ||
+    Math.min(fromTop, fromBottom) < -hitRadius.y
+  ) {
     return {};
   }
   // The middle third of a small rectangle stays free for moving it.
-  const insetX = Math.min(reach.x, crop.width / 3);
-  const insetY = Math.min(reach.y, crop.height / 3);
+  const insetX = Math.min(hitRadius.x, crop.width / 3);
+  const insetY = Math.min(hitRadius.y, crop.height / 3);
   const handle = {
     left: fromLeft < insetX,
     top: fromTop < insetY,

@@ -52,10 +52,10 @@ function* fitMixture(
     clusters.sort((first, second) => getScatter(second.gaussian) - getScatter(first.gaussian));
     const { members, gaussian } = clusters[0];
     const axis = findPrincipalAxis(gaussian);
-    const threshold = project(gaussian.mean, axis);
+    const threshold = projectColour(gaussian.mean, axis);
     const halves: [number[], number[]] = [[], []];
     for (const index of members) {
-      halves[project(colours[index], axis) > threshold ? 1 : 0].push(index);
+      halves[projectColour(colours[index], axis) > threshold ? 1 : 0].push(index);
     }
     if (halves.some((half) => half.length === 0)) {
       break;
@@ -65,7 +65,7 @@ function* fitMixture(
   return clusters.map((cluster) => cluster.gaussian);
 }
 
-function project(colour: LabColour, axis: LabColour): number {
+function projectColour(colour: LabColour, axis: LabColour): number {
   return colour.l * axis.l + colour.a * axis.a + colour.b * axis.b;
 }
 

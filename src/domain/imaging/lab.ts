@@ -21,7 +21,7 @@ const LINEAR_BY_BYTE = Float32Array.from({ length: 256 }, (_, byte) => {
 });
 
 /** The CIELAB transfer function: a cube root with a linear segment near black. */
-function compress(ratio: number): number {
+function applyTransferFunction(ratio: number): number {
   return ratio > 0.008856 ? Math.cbrt(ratio) : 7.787 * ratio + 16 / 116;
 }
 
@@ -30,9 +30,9 @@ export function convertToLab(redByte: number, greenByte: number, blueByte: numbe
   const red = LINEAR_BY_BYTE[redByte];
   const green = LINEAR_BY_BYTE[greenByte];
   const blue = LINEAR_BY_BYTE[blueByte];
-  const x = compress(0.43395 * red + 0.37621 * green + 0.18984 * blue);
-  const y = compress(0.21267 * red + 0.71515 * green + 0.07218 * blue);
-  const z = compress(0.01776 * red + 0.10947 * green + 0.87277 * blue);
+  const x = applyTransferFunction(0.43395 * red + 0.37621 * green + 0.18984 * blue);
+  const y = applyTransferFunction(0.21267 * red + 0.71515 * green + 0.07218 * blue);
+  const z = applyTransferFunction(0.01776 * red + 0.10947 * green + 0.87277 * blue);
   return { l: 116 * y - 16, a: 500 * (x - y), b: 200 * (y - z) };
 }
 

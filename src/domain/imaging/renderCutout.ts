@@ -1,3 +1,4 @@
+import { clampValue } from '../numbers';
 import { buildEdgeModel, type EdgeColours } from './edgeModel';
 import { forEachRow, type Task } from './task';
 import { trimTransparentMargins } from './trim';
@@ -7,7 +8,7 @@ import type { Mask, RgbaImage, Size } from './types';
 export const CUTOUT_SIZE = 1024;
 
 /** At this RGB distance between garment and background, colour has half of its influence. */
-const HALF_TRUST_CONTRAST = 40;
+const HALF_CONFIDENCE_CONTRAST = 40;
 /** The largest share of a pixel's opacity that its colour decides. The mask decides the rest. */
 const COLOUR_INFLUENCE = 0.4;
 /** The opacity rises between these two estimates, so the soft edge lies inside the garment. */
@@ -36,7 +37,7 @@ export function* renderCutout(image: RgbaImage, mask: Mask): Task<RgbaImage | nu
       if (colours) {
         const end = getFirstColumn(maskX + 1);
         for (let x = getFirstColumn(maskX); x < end; x++) {
-          const prior = interpolate(coverage, mask, (x + 0.5) / scaleX - 0.5, maskY - 0.5);
+          const prior = interpolateBilinear(coverage, mask, (x + 0.5) / scaleX - 0.5, maskY - 0.5);
           matteEdgePixel(image.data, output, (y * width + x) * 4, prior, colours);
         }
       } else if (mask.data[maskRowStart + maskX]) {
@@ -53,7 +54,12 @@ export function* renderCutout(image: RgbaImage, mask: Mask): Task<RgbaImage | nu
 }
 
 /** Samples `values` bilinearly, and repeats the outermost values beyond the frame. */
-function interpolate(values: Float32Array, { width, height }: Size, x: number, y: number): number {
+function interpolateBilinear(
+  values: Float32Array,
+  { width, height }: Size,
+  x: number,
+  y: number,
+): number {
   const left = x > 0 ? x | 0 : 0;
   const top = y > 0 ? y | 0 : 0;
   const dx = x > 0 && left < width - 1 ? x - left : 0;
@@ -84,20 +90,21 @@ function matteEdgePixel(
     projection += (input[offset + channel] - background[channel]) * difference;
     squaredContrast += difference * difference;
   }
-  const garmentShare = clamp(projection / (squaredContrast + 1), 1);
-  const trust = squaredContrast / (squaredContrast + HALF_TRUST_CONTRAST * HALF_TRUST_CONTRAST);
-  const estimate = prior + COLOUR_INFLUENCE * trust * (garmentShare - prior);
-  const opacity = clamp((estimate - TRANSPARENT_BELOW) / (OPAQUE_ABOVE - TRANSPARENT_BELOW), 1);
+  const garmentShare = clampValue(projection / (squaredContrast + 1), 0, 1);
+  const confidence =
+    squaredContrast / (squaredContrast + HALF_CONFIDENCE_CONTRAST * HALF_CONFIDENCE_CONTRAST);
+  const estimate = prior + COLOUR_INFLUENCE * confidence * (garmentShare - prior);
+  const opacity = clampValue(
+    (estimate - TRANSPARENT_BELOW) / (OPAQUE_ABOVE - TRANSPARENT_BELOW),
+    0,
+    1,
+  );
   if (opacity > 0) {
-    const tint = trust * clamp(TINT_SLOPE * (1 - prior), 1);
+    const tint = confidence * clampValue(TINT_SLOPE * (1 - prior), 0, 1);
     for (let channel = 0; channel < 3; channel++) {
       const value = input[offset + channel];
       output[offset + channel] = value + tint * (garment[channel] - value);
     }
     output[offset + 3] = opacity * input[offset + 3];
   }
-}
-
-function clamp(value: number, maximum: number): number {
-  return value < 0 ? 0 : value > maximum ? maximum : value;
 }

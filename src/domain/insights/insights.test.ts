@@ -5,7 +5,10 @@ import type { ClothingItem } from '../records';
 import { computeInsights, type Insights } from './insights';
 import type { Period } from './periods';
 
-function computeFor(overrides: Partial<AppData>, period: Period = 'twelveMonths'): Insights {
+function computeTestInsights(
+  overrides: Partial<AppData>,
+  period: Period = 'twelveMonths',
+): Insights {
   return computeInsights(buildData(overrides), period, TODAY);
 }
 
@@ -21,11 +24,11 @@ function buildSoldItem(price: number | null, salePrice: number | null): Clothing
 
 describe('money figures', () => {
   it('has no value when no item has a price', () => {
-    expect(computeFor({ items: [buildItem()] }).value.total).toBeNull();
+    expect(computeTestInsights({ items: [buildItem()] }).value.total).toBeNull();
   });
 
   it('treats a price of zero as a price', () => {
-    const { value } = computeFor({ items: [buildItem({ price: 0 })] });
+    const { value } = computeTestInsights({ items: [buildItem({ price: 0 })] });
 
     expect(value).toMatchObject({ total: 0, unpricedItems: [] });
   });
@@ -33,7 +36,7 @@ describe('money figures', () => {
   it('reports items with no purchase date apart from spending', () => {
     const item = buildItem({ price: 4500 });
 
-    expect(computeFor({ items: [item] }, 'allTime').spending).toMatchObject({
+    expect(computeTestInsights({ items: [item] }, 'allTime').spending).toMatchObject({
       total: null,
       undatedItems: [item],
     });
@@ -42,13 +45,16 @@ describe('money figures', () => {
   it('computes the recovered share from the sales that have both prices', () => {
     const items = [buildSoldItem(8000, 2000), buildSoldItem(null, 500), buildSoldItem(9000, null)];
 
-    expect(computeFor({ items }).sales).toMatchObject({ total: 2500, recoveredShare: 0.25 });
+    expect(computeTestInsights({ items }).sales).toMatchObject({
+      total: 2500,
+      recoveredShare: 0.25,
+    });
   });
 
   it('divides the price by all wears, whatever the period', () => {
     const item = buildItem({ price: 3000 });
 
-    const { rankings } = computeFor(
+    const { rankings } = computeTestInsights(
       { items: [item], wears: buildWears(item, 0, -100, -200) },
       'thirtyDays',
     );
@@ -63,7 +69,7 @@ describe('wear bars', () => {
   it('splits 30 days into six intervals', () => {
     const wears = buildWears(item, 0, -4, -5, -29, -30);
 
-    const { wearBars } = computeFor({ items: [item], wears }, 'thirtyDays');
+    const { wearBars } = computeTestInsights({ items: [item], wears }, 'thirtyDays');
 
     expect(wearBars.map(({ value }) => value)).toEqual([1, 0, 0, 0, 1, 2]);
   });
@@ -71,7 +77,7 @@ describe('wear bars', () => {
   it('starts all time at the month of the first wear', () => {
     const wears = [buildWear({ itemIds: [item.id], date: '2020-05-17' })];
 
-    expect(computeFor({ items: [item], wears }, 'allTime').wearBars[0].startDate).toBe(
+    expect(computeTestInsights({ items: [item], wears }, 'allTime').wearBars[0].startDate).toBe(
       '2020-05-01',
     );
   });
@@ -81,7 +87,7 @@ describe('breakdowns', () => {
   it('groups colour text under its named colour', () => {
     const items = ['Navy', 'dark navy', 'Floral', null].map((colour) => buildItem({ colour }));
 
-    expect(computeFor({ items }).breakdowns.colour).toMatchObject({
+    expect(computeTestInsights({ items }).breakdowns.colour).toMatchObject({
       rows: [
         { label: 'Navy', items: items.slice(0, 2) },
         { label: 'Other', items: [items[2]] },
@@ -93,7 +99,9 @@ describe('breakdowns', () => {
   it('groups brands that differ only in case', () => {
     const items = ['Arket', 'ARKET'].map((brand) => buildItem({ brand }));
 
-    expect(computeFor({ items }).breakdowns.brand.rows).toMatchObject([{ label: 'Arket', items }]);
+    expect(computeTestInsights({ items }).breakdowns.brand.rows).toMatchObject([
+      { label: 'Arket', items },
+    ]);
   });
 });
 
@@ -107,7 +115,7 @@ describe('items not worn for 90 days', () => {
     [-89, []],
     [-90, [tee]],
   ])('applies the threshold to a last wear at day %d', (dayOffset, expected) => {
-    const { idleItems } = computeFor({ items: [tee], wears: buildWears(tee, dayOffset) });
+    const { idleItems } = computeTestInsights({ items: [tee], wears: buildWears(tee, dayOffset) });
 
     expect(idleItems.notWornLately).toEqual(expected);
   });
@@ -119,7 +127,7 @@ describe('items not worn for 90 days', () => {
       ...buildWears(sandals, 0, -1, -2),
     ];
 
-    const { idleItems } = computeFor({ items: [coat, shorts, sandals], wears });
+    const { idleItems } = computeTestInsights({ items: [coat, shorts, sandals], wears });
 
     expect(idleItems.notWornLately).toEqual([shorts]);
   });
@@ -127,7 +135,11 @@ describe('items not worn for 90 days', () => {
   it('takes the season from the weather setting when few seasonal items were worn', () => {
     const settings = { ...buildData().settings, weather: 'cold' as const };
 
-    const { idleItems } = computeFor({ items: [shorts], wears: buildWears(shorts, 0), settings });
+    const { idleItems } = computeTestInsights({
+      items: [shorts],
+      wears: buildWears(shorts, 0),
+      settings,
+    });
 
     expect(idleItems.currentSeasons).toEqual({ seasons: ['winter'], source: 'weather' });
   });

@@ -75,3 +75,12 @@ export function buildTimeline(
 export function listBarItemIds(bars: readonly TimelineBar[]): string[] {
   return [...new Set(bars.flatMap(({ parts }) => parts).flatMap(({ itemIds }) => itemIds))];
 }
+
+/** Splits `bars` into pages, oldest first. Only the first page can have fewer than `pageSize`. */
+export function paginateBars(bars: TimelineBar[], pageSize: number): TimelineBar[][] {
+  const pages: TimelineBar[][] = [];
+  for (let endIndex = bars.length; endIndex > 0; endIndex -= pageSize) {
+    pages.unshift(bars.slice(Math.max(0, endIndex - pageSize), endIndex));
+  }
+  return pages;
+}

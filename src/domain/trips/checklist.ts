@@ -4,7 +4,8 @@ import { groupByKey, removeWhere, resolveIds, toggleValue, updateWhere } from '.
 import { listLabels } from '../itemLabels';
 import { MAX_LENGTH } from '../limits';
 import type { ClothingItem, Trip } from '../records';
-import { compareNames, formatCount, getNameKey } from '../text';
+import { sortByName } from '../sorting';
+import { formatCount, getNameKey } from '../text';
 import { validateLength } from '../validation';
 import { countTripDays, listTripEntries } from './trips';
 
@@ -72,9 +73,7 @@ export function groupChecklist(
   trip: Trip,
   grouping: ChecklistGrouping,
 ): ChecklistGroup[] {
-  const items = listTripItems(data, trip).sort((first, second) =>
-    compareNames(first.name, second.name),
-  );
+  const items = sortByName(listTripItems(data, trip));
   const groups = grouping === 'category' ? groupByCategory(data, items) : groupByLocation(items);
   return groups.filter((group) => group.items.length > 0);
 }

@@ -32,7 +32,7 @@ const items = [
   ...buildGarments('shoes', 3),
 ];
 
-function pack(overrides: Partial<AppData>, style: PackingStyle = 'fewest'): AppData {
+function packWardrobe(overrides: Partial<AppData>, style: PackingStyle = 'fewest'): AppData {
   return packTrip(buildData({ items, trips: [trip], ...overrides }), trip.id, style, context);
 }
 
@@ -92,7 +92,7 @@ describe('on generated wardrobes', () => {
       styleArbitrary,
     )
     .map(([data, generatedTrip, occasionIds, style]) =>
-      pack({ ...data, trips: [{ ...generatedTrip, occasionIds }] }, style),
+      packWardrobe({ ...data, trips: [{ ...generatedTrip, occasionIds }] }, style),
     );
 
   it('plans only outfits that break no rule', async () => {
@@ -134,7 +134,7 @@ describe('on generated wardrobes', () => {
               itemIds: outfit.map(({ id }) => id),
             }),
           );
-          const data = pack({ ...wardrobe, wears, trips: [generatedTrip] });
+          const data = packWardrobe({ ...wardrobe, wears, trips: [generatedTrip] });
           const days = listDayItems(data);
           const outfitsByDay = days.map((_, index) =>
             index === 0 && hasFirstDay ? fixedOutfits : outfits,
@@ -154,7 +154,7 @@ describe('on generated wardrobes', () => {
     const occasionIds = ['work', 'dinner'];
     await fc.assert(
       fc.property(createWardrobeArbitrary(10, 12), tripArbitrary, (wardrobe, generatedTrip) => {
-        const data = pack({ ...wardrobe, trips: [{ ...generatedTrip, occasionIds }] });
+        const data = packWardrobe({ ...wardrobe, trips: [{ ...generatedTrip, occasionIds }] });
         const outfits = enumerateOutfits(wardrobe, generatedTrip.weather);
         const outfitsByOccasion = occasionIds.map((occasionId) => {
           const savedIds = wardrobe.outfits
@@ -178,22 +178,22 @@ describe('on generated wardrobes', () => {
 });
 
 it('packs two tops, a bottom and shoes for the fewest items', () => {
-  expect(formatTripSummary(pack({}), trip)).toBe('7 days, 4 items');
+  expect(formatTripSummary(packWardrobe({}), trip)).toBe('7 days, 4 items');
 });
 
 it('packs a top for each day and three bottoms for more variety', () => {
-  expect(formatTripSummary(pack({}, 'varied'), trip)).toBe('7 days, 11 items');
+  expect(formatTripSummary(packWardrobe({}, 'varied'), trip)).toBe('7 days, 11 items');
 });
 
 it('fills the longest trip', () => {
   const longTrip = { ...trip, endDate: addDays(trip.startDate, 59) };
-  expect(pack({ trips: [longTrip] }).wears).toHaveLength(60);
+  expect(packWardrobe({ trips: [longTrip] }).wears).toHaveLength(60);
 });
 
 describe('with a day that has an outfit', () => {
   const itemIds = ['tops-8', 'bottoms-4', 'shoes-3'];
   const plan = buildWear({ date: '2027-02-04', status: 'planned', tripId: trip.id, itemIds });
-  const data = pack({ wears: [plan] });
+  const data = packWardrobe({ wears: [plan] });
 
   it('keeps that day', () => {
     expect(listTripDays(data.wears, trip)[3].entries).toEqual([plan]);
@@ -210,12 +210,12 @@ describe('with a day that has an outfit', () => {
 });
 
 it('reuses an extra item', () => {
-  const data = pack({ trips: [{ ...trip, extraItemIds: ['shoes-2'] }] });
+  const data = packWardrobe({ trips: [{ ...trip, extraItemIds: ['shoes-2'] }] });
   expect(data.wears.every(({ itemIds }) => itemIds.includes('shoes-2'))).toBe(true);
 });
 
 it('takes the occasions in turn and links their saved outfits', () => {
-  const data = pack({
+  const data = packWardrobe({
     occasions: [buildOccasion({ id: 'work' }), buildOccasion({ id: 'dinner', name: 'Dinner' })],
     outfits: [
       buildOutfit({
@@ -235,11 +235,15 @@ it('takes the occasions in turn and links their saved outfits', () => {
 });
 
 it('leaves every second day empty with a single top', () => {
-  const data = pack({ items: [buildGarment('Tee', 'tops'), buildGarment('Jeans', 'bottoms')] });
+  const data = packWardrobe({
+    items: [buildGarment('Tee', 'tops'), buildGarment('Jeans', 'bottoms')],
+  });
   expect(listDayItems(data).map((day) => day.length)).toEqual([2, 0, 2, 0, 2, 0, 2]);
 });
 
 it('plans no day before today', () => {
-  const data = pack({ trips: [{ ...trip, startDate: addDays(TODAY, -2), endDate: TODAY }] });
+  const data = packWardrobe({
+    trips: [{ ...trip, startDate: addDays(TODAY, -2), endDate: TODAY }],
+  });
   expect(data.wears.map(({ date }) => date)).toEqual([TODAY]);
 });

@@ -1,7 +1,7 @@
 import type { AppData, ChangeContext } from '../appData';
 import { findById } from '../collections';
-import { createOccasionMatcher } from '../ideas/history';
 import type { Piece } from '../ideas/scoring';
+import { createOccasionMatcher } from '../ideas/usageHistory';
 import type { Trip, WearEntry } from '../records';
 import { listDayOptions } from './dayOptions';
 import { chooseDayOptions, type PackingStyle } from './packingSearch';
@@ -11,12 +11,12 @@ const PACKED_ITEM_BONUS = 8;
 const SHARED_OCCASION_BONUS = 4;
 
 /** Returns true for a day that "Pack for me" fills. */
-function isOpenDay({ date, entries }: TripDay, today: string): boolean {
+function isEmptyDay({ date, entries }: TripDay, today: string): boolean {
   return entries.length === 0 && date >= today;
 }
 
-export function countOpenDays(wears: WearEntry[], trip: Trip, today: string): number {
-  return listTripDays(wears, trip).filter((day) => isOpenDay(day, today)).length;
+export function countEmptyDays(wears: WearEntry[], trip: Trip, today: string): number {
+  return listTripDays(wears, trip).filter((day) => isEmptyDay(day, today)).length;
 }
 
 function listItemIds(day: TripDay | undefined): string[] {
@@ -32,7 +32,7 @@ function countWears(trip: Trip, days: TripDay[]): Map<string, number> {
 }
 
 /**
- * Plans an outfit for each open day of the trip. The open days take the trip's occasions in turn.
+ * Plans an outfit for each empty day of the trip. The empty days take the trip's occasions in turn.
  * A day stays empty when the wardrobe has no outfit for it.
  */
 export function packTrip(
@@ -46,7 +46,7 @@ export function packTrip(
     return data;
   }
   const days = listTripDays(data.wears, trip);
-  const openIndexes = days.flatMap((day, index) => (isOpenDay(day, today) ? [index] : []));
+  const emptyIndexes = days.flatMap((day, index) => (isEmptyDay(day, today) ? [index] : []));
   const wearCounts = countWears(trip, days);
   const occasionIds = trip.occasionIds.length > 0 ? trip.occasionIds : [null];
   const occasionMatchers = trip.occasionIds.map((id) => createOccasionMatcher(data, id));
@@ -54,21 +54,21 @@ export function packTrip(
     (wearCounts.has(item.id) ? PACKED_ITEM_BONUS : 0) +
     SHARED_OCCASION_BONUS * occasionMatchers.filter((matches) => matches(item)).length;
   const optionsByOccasion = occasionIds
-    .slice(0, openIndexes.length)
+    .slice(0, emptyIndexes.length)
     .map((occasionId) => listDayOptions(data, { trip, today, occasionId, getReuseBonus }));
 
-  const openDays = openIndexes.map((dayIndex, openIndex) => ({
-    options: optionsByOccasion[openIndex % optionsByOccasion.length],
+  const emptyDays = emptyIndexes.map((dayIndex, emptyIndex) => ({
+    options: optionsByOccasion[emptyIndex % optionsByOccasion.length],
     adjacentItemIds: [...listItemIds(days[dayIndex - 1]), ...listItemIds(days[dayIndex + 1])],
-    followsOpenDay: openIndexes[openIndex - 1] === dayIndex - 1,
+    followsEmptyDay: emptyIndexes[emptyIndex - 1] === dayIndex - 1,
   }));
-  const plans = chooseDayOptions(openDays, wearCounts, style).flatMap((option, openIndex) => {
+  const plans = chooseDayOptions(emptyDays, wearCounts, style).flatMap((option, emptyIndex) => {
     if (!option) {
       return [];
     }
     const plan: WearEntry = {
       id: generateId(),
-      date: days[openIndexes[openIndex]].date,
+      date: days[emptyIndexes[emptyIndex]].date,
       status: 'planned',
       itemIds: option.pieces.map(({ item }) => item.id),
       outfitId: option.outfitId,

@@ -4,12 +4,12 @@ import { isTopRole, type DayOption } from './dayOptions';
 
 export type PackingStyle = 'fewest' | 'varied';
 
-export interface OpenDay {
+export interface EmptyDay {
   options: DayOption[];
   /** The items of the adjacent days that already have an outfit. */
   adjacentItemIds: string[];
-  /** True when the previous open day is the previous calendar day. */
-  followsOpenDay: boolean;
+  /** True when the previous empty day is the previous calendar day. */
+  followsEmptyDay: boolean;
 }
 
 const BEAM_WIDTH = 24;
@@ -26,7 +26,7 @@ const REPEAT_COSTS: Record<PackingStyle, Partial<Record<GarmentRole, number>>> =
 };
 
 interface Plan {
-  /** One for each open day so far; null leaves the day empty. */
+  /** One for each empty day so far; null leaves the day empty. */
   choices: (DayOption | null)[];
   /** By the id of each packed item. */
   wearCounts: ReadonlyMap<string, number>;
@@ -48,8 +48,8 @@ function listTopIds(option: DayOption | null | undefined): string[] {
   return option?.pieces.filter(({ role }) => isTopRole(role)).map(({ item }) => item.id) ?? [];
 }
 
-function listSteps(plan: Plan, day: OpenDay, style: PackingStyle): Step[] {
-  const previousTopIds = day.followsOpenDay ? listTopIds(plan.choices.at(-1)) : [];
+function listSteps(plan: Plan, day: EmptyDay, style: PackingStyle): Step[] {
+  const previousTopIds = day.followsEmptyDay ? listTopIds(plan.choices.at(-1)) : [];
   const repeatCosts = REPEAT_COSTS[style];
   const steps: Step[] = [
     { plan, option: null, cost: plan.cost + EMPTY_DAY_COST, score: plan.score },
@@ -109,7 +109,7 @@ function selectPlans(steps: Step[]): Plan[] {
  * `wearCounts` has an entry for each item that the trip already includes.
  */
 export function chooseDayOptions(
-  days: OpenDay[],
+  days: EmptyDay[],
   wearCounts: ReadonlyMap<string, number>,
   style: PackingStyle,
 ): (DayOption | null)[] {

@@ -79,7 +79,7 @@ describe('validation', () => {
     ['2027-01-01', null],
     ['2027-03-01', null],
     ['2027-03-02', 'A trip can last up to 60 days (now 61)'],
-    ['2026-12-31', 'The last day can’t be before the first'],
+    ['2026-12-31', "The last day can't be before the first"],
   ])('validates 2027-01-01 to %s', (endDate, expected) => {
     expect(validateTripDates({ startDate: '2027-01-01', endDate })).toBe(expected);
   });

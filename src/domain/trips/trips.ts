@@ -59,7 +59,7 @@ export function partitionTrips(trips: Trip[], today: string): { upcoming: Trip[]
 export function validateTripDates(range: DateRange): string | null {
   const dayCount = countTripDays(range);
   if (dayCount < 1) {
-    return 'The last day can’t be before the first';
+    return "The last day can't be before the first";
   }
   return dayCount > MAX_TRIP_DAYS
     ? `A trip can last up to ${MAX_TRIP_DAYS} days (now ${dayCount})`
@@ -82,10 +82,7 @@ export function listDroppedPlans(wears: WearEntry[], trip: Trip, range: DateRang
 }
 
 /** Deletes the plans that `isReleased` selects, and detaches the worn entries from their trip. */
-function releaseEntries(
-  wears: WearEntry[],
-  isReleased: (entry: WearEntry) => boolean,
-): WearEntry[] {
+function detachEntries(wears: WearEntry[], isReleased: (entry: WearEntry) => boolean): WearEntry[] {
   const remaining = removeWhere(wears, (entry) => entry.status === 'planned' && isReleased(entry));
   return updateWhere(remaining, isReleased, (entry) => ({ ...entry, tripId: null }));
 }
@@ -113,7 +110,7 @@ export function saveTrip(data: AppData, input: TripInput, { now }: ChangeContext
     (entry) => offset !== 0 && entry.tripId === trip.id && entry.status === 'planned',
     (entry) => ({ ...entry, date: addDays(entry.date, offset), updatedAt: now }),
   );
-  const wears = releaseEntries(
+  const wears = detachEntries(
     movedWears,
     (entry) => entry.tripId === trip.id && !isInRange(entry.date, trip),
   );
@@ -124,7 +121,7 @@ export function deleteTrip(data: AppData, tripId: string): AppData {
   return {
     ...data,
     trips: removeWhere(data.trips, ({ id }) => id === tripId),
-    wears: releaseEntries(data.wears, (entry) => entry.tripId === tripId),
+    wears: detachEntries(data.wears, (entry) => entry.tripId === tripId),
   };
 }
 

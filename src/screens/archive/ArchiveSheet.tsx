@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import type { IconName } from '../../components/Icon';
-import { Row } from '../../components/layout';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
@@ -26,6 +25,12 @@ const REASON_ICONS: Record<ArchiveReason, IconName> = {
   wornOut: 'cut-outline',
   other: 'ellipsis-horizontal',
 };
+
+const REASON_OPTIONS = ARCHIVE_REASONS.map((value) => ({
+  value,
+  label: ARCHIVE_REASON_LABELS[value],
+  icon: REASON_ICONS[value],
+}));
 
 export function ArchiveSheet(props: Props): ReactElement {
   return (
@@ -61,18 +66,7 @@ function ArchiveForm({ itemIds, onArchived, onClose }: Props): ReactElement {
         Archived clothes leave your wardrobe but keep their photos, outfits and history. You can put
         them back from Settings.
       </Text>
-      <Row $wraps role="radiogroup" aria-label="Reason">
-        {ARCHIVE_REASONS.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            icon={REASON_ICONS[option]}
-            label={ARCHIVE_REASON_LABELS[option]}
-            isSelected={option === reason}
-            onPress={() => setReason(option)}
-          />
-        ))}
-      </Row>
+      <ChipGroup label="Reason" options={REASON_OPTIONS} value={reason} onChange={setReason} />
       {reason === 'sold' && (
         <TextField
           label={itemIds.length === 1 ? 'Sold for' : 'Sold for, in total'}

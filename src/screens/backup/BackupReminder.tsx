@@ -24,11 +24,11 @@ export function BackupReminder(): ReactElement | null {
     reminder.reason === 'newItems'
       ? `${reminder.itemCount} new items aren't in a backup yet.`
       : "A month of changes isn't in a backup yet.";
-  const dismiss = (): void =>
+  const dismissReminder = (): void =>
     void commit((current, { now }) => updateSettings(current, { backupReminderDismissedAt: now }));
   return (
     <Frame>
-      <Notice icon="shield-checkmark-outline" message={message} onDismiss={dismiss}>
+      <Notice icon="shield-checkmark-outline" message={message} onDismiss={dismissReminder}>
         <Button label="Back up now" variant="secondary" isCompact onPress={startBackup} />
       </Notice>
       {backupDialog}

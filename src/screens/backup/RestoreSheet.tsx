@@ -38,11 +38,16 @@ export function RestoreSheet({ contents, onAnswer }: Props): ReactElement {
       title="Restore this backup?"
       onClose={() => onAnswer(false)}
       footer={
-        <Button
-          label={isReplacing ? 'Replace my wardrobe' : 'Restore'}
-          variant={isReplacing ? 'destructive' : 'primary'}
-          onPress={() => onAnswer(true)}
-        />
+        <Row>
+          <Button label="Cancel" variant="secondary" onPress={() => onAnswer(false)} />
+          <Fill>
+            <Button
+              label={isReplacing ? 'Replace my wardrobe' : 'Restore'}
+              variant={isReplacing ? 'destructive' : 'primary'}
+              onPress={() => onAnswer(true)}
+            />
+          </Fill>
+        </Row>
       }
     >
       <Text colour="textMuted">
@@ -72,7 +77,6 @@ export function RestoreSheet({ contents, onAnswer }: Props): ReactElement {
           />
         ))}
       </RowGroup>
-      <Button label="Cancel" variant="secondary" onPress={() => onAnswer(false)} />
     </Sheet>
   );
 }

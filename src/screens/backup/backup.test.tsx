@@ -35,14 +35,23 @@ function findText(text: string | RegExp) {
 }
 
 describe('Back up', () => {
-  it('saves a file and shows its date', async () => {
-    const { press, documents } = await renderSettings(oneCoat);
-
-    await press('Back up');
+  async function backUpCoat() {
+    const app = await renderSettings(oneCoat);
+    await app.press('Back up');
     await findText('Backup saved');
-    await press('OK');
+    await app.press('OK');
+    return app;
+  }
+
+  it('saves a file that is named after the date', async () => {
+    const { documents } = await backUpCoat();
 
     expect([...documents.savedFiles.keys()]).toEqual(['cedar-backup-2027-01-10.zip']);
+  });
+
+  it('shows the date of the last backup', async () => {
+    await backUpCoat();
+
     expect(screen.getByText(/^Last backup: .*2027/)).toBeOnTheScreen();
   });
 
@@ -63,7 +72,7 @@ describe('Back up', () => {
     expect(await findText(/Free 1 MB on this device/)).toBeOnTheScreen();
   });
 
-  it('shows progress and can be cancelled', async () => {
+  it('can be cancelled from its progress dialog', async () => {
     const { press, files, documents } = await renderSettings();
     const photoRead = Promise.withResolvers<Uint8Array>();
     jest.spyOn(files, 'readBytes').mockReturnValue(photoRead.promise);
@@ -87,10 +96,15 @@ describe('Restore', () => {
     return app;
   }
 
-  it('shows the date and the counts beside the current ones', async () => {
+  it('shows the date of the backup', async () => {
     await openConfirmation();
 
     expect(screen.getByText(/^It was made on .*2027/)).toBeOnTheScreen();
+  });
+
+  it('shows the counts of the backup beside the current ones', async () => {
+    await openConfirmation();
+
     expect(screen.getByLabelText('Items: 1 now, 3 in the backup')).toBeOnTheScreen();
   });
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { formatCount } from '../../domain/text';
 import { useAppState } from '../../hooks/useAppData';
+import { useShowMessage } from '../../hooks/useDialog';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useToast } from '../../hooks/useToast';
 import { describeFailure, describeMissingPhotos } from './messages';
 import { useJobRunner } from './useJobRunner';
-import { useShowMessage } from './useShowMessage';
 
 export function useBackUp(): { startBackup: () => void; backupDialog: ReactElement | null } {
   const backUp = useAppState((state) => state.backUp);

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useAppState } from '../../hooks/useAppData';
+import { useShowMessage } from '../../hooks/useDialog';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useToast } from '../../hooks/useToast';
 import type { BackupContents } from '../../store/backupTypes';
 import { describeFailure } from './messages';
 import { RestoreSheet } from './RestoreSheet';
 import { useJobRunner } from './useJobRunner';
-import { useShowMessage } from './useShowMessage';
 
 const RESULT_TOASTS = {
   done: 'Wardrobe restored',
@@ -14,7 +14,7 @@ const RESULT_TOASTS = {
   cancelled: 'Nothing was changed',
 };
 
-interface Question {
+interface PendingConfirmation {
   contents: BackupContents;
   resolve: (isConfirmed: boolean) => void;
 }
@@ -22,21 +22,23 @@ interface Question {
 export function useRestore(): { startRestore: () => void; restoreDialog: ReactElement | null } {
   const restore = useAppState((state) => state.restore);
   const { runJob, progressDialog } = useJobRunner();
-  const [question, setQuestion] = useState<Question | null>(null);
+  const [confirmation, setConfirmation] = useState<PendingConfirmation | null>(null);
   const showMessage = useShowMessage();
   const showToast = useToast();
 
   async function confirm(contents: BackupContents): Promise<boolean> {
-    const isConfirmed = await new Promise<boolean>((resolve) => setQuestion({ contents, resolve }));
+    const isConfirmed = await new Promise<boolean>((resolve) =>
+      setConfirmation({ contents, resolve }),
+    );
     if (isConfirmed) {
-      setQuestion(null);
+      setConfirmation(null);
     }
     return isConfirmed;
   }
 
   const startRestore = useExclusiveAction(async () => {
     const result = await runJob((options) => restore({ ...options, confirm }));
-    setQuestion(null);
+    setConfirmation(null);
     if (result.status === 'failed') {
       showMessage("Couldn't restore", [describeFailure(result.error), 'Nothing was changed.']);
     } else {
@@ -44,8 +46,8 @@ export function useRestore(): { startRestore: () => void; restoreDialog: ReactEl
     }
   });
 
-  const restoreDialog = question ? (
-    <RestoreSheet contents={question.contents} onAnswer={question.resolve} />
+  const restoreDialog = confirmation ? (
+    <RestoreSheet contents={confirmation.contents} onAnswer={confirmation.resolve} />
   ) : (
     progressDialog
   );

@@ -6,7 +6,8 @@ import { Column, Fill, Row } from '../../components/layout';
 import { Sheet } from '../../components/overlays/Sheet';
 import { TextField } from '../../components/TextField';
 import { validateBatchEntry, type BatchEntry } from '../../domain/batchEntries';
-import { resolveColour, selectCutout, suggestName } from '../../domain/itemSuggestions';
+import { selectCutout } from '../../domain/itemPhoto';
+import { resolveColour, suggestName } from '../../domain/itemSuggestions';
 import { useAppData } from '../../hooks/useAppData';
 import { CategoryChips } from '../shared/itemEntry/CategoryChips';
 import { ColourSwatches } from '../shared/itemEntry/ColourSwatches';
@@ -40,7 +41,7 @@ function EntryFields({ entry: initialEntry, onChange, onRemove }: Props): ReactE
   const colour = resolveColour(entry);
   const suggestedName = suggestName(entry, categories);
 
-  function update(changes: Partial<BatchEntry>): void {
+  function updateEntry(changes: Partial<BatchEntry>): void {
     setEntry({ ...entry, ...changes });
     onChange(changes);
   }
@@ -54,7 +55,9 @@ function EntryFields({ entry: initialEntry, onChange, onRemove }: Props): ReactE
             {entry.photo.cutout && (
               <CutoutSwitch
                 photo={entry.photo}
-                onChange={(isSelected) => update({ photo: selectCutout(entry.photo, isSelected) })}
+                onChange={(isSelected) =>
+                  updateEntry({ photo: selectCutout(entry.photo, isSelected) })
+                }
               />
             )}
             <Button
@@ -71,7 +74,7 @@ function EntryFields({ entry: initialEntry, onChange, onRemove }: Props): ReactE
         <Row $wraps>
           <CategoryChips
             categoryId={entry.categoryId}
-            onChange={(categoryId) => update({ categoryId })}
+            onChange={(categoryId) => updateEntry({ categoryId })}
           />
         </Row>
       </Field>
@@ -82,7 +85,7 @@ function EntryFields({ entry: initialEntry, onChange, onRemove }: Props): ReactE
         error={errors.name}
         returnKeyType="done"
         selectTextOnFocus={entry.name === null}
-        onChangeText={(name) => update({ name })}
+        onChangeText={(name) => updateEntry({ name })}
       />
       <Column>
         <TextField
@@ -91,9 +94,9 @@ function EntryFields({ entry: initialEntry, onChange, onRemove }: Props): ReactE
           error={errors.colour}
           returnKeyType="done"
           selectTextOnFocus={entry.colour === null}
-          onChangeText={(text) => update({ colour: text })}
+          onChangeText={(text) => updateEntry({ colour: text })}
         />
-        <ColourSwatches item={entry} onChange={(swatch) => update({ colour: swatch })} />
+        <ColourSwatches item={entry} onChange={(swatch) => updateEntry({ colour: swatch })} />
       </Column>
     </>
   );

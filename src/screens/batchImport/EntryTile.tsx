@@ -1,15 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { GridCaption } from '../../components/GridCaption';
 import { Icon } from '../../components/Icon';
 import { ItemTile } from '../../components/items/ItemTile';
-import { Text } from '../../components/Text';
-import { GridCaption, TILE_MARGIN } from '../../components/tileFrames';
+import { PlaceholderSquare } from '../../components/items/PlaceholderSquare';
+import { TILE_MARGIN } from '../../components/tileFrames';
 import { toItemInput, type BatchEntry } from '../../domain/batchEntries';
 import { findById } from '../../domain/collections';
 import { createItem } from '../../domain/items';
 import { joinParts } from '../../domain/text';
 import { useAppData } from '../../hooks/useAppData';
-import { getColour, RADIUS } from '../../theme/tokens';
 
 interface Props {
   entry: BatchEntry;
@@ -38,17 +38,10 @@ export const EntryTile = memo(function EntryTile({
   const { label, icon, colour } = PLACEHOLDERS[entry.status];
   return (
     <Frame accessible>
-      <Square>
+      <PlaceholderSquare>
         <Icon name={icon} size={24} colour={colour} />
-      </Square>
-      <GridCaption>
-        <Text variant="label" colour="textMuted" numberOfLines={1}>
-          Photo {position}
-        </Text>
-        <Text variant="caption" colour={colour} numberOfLines={1}>
-          {label}
-        </Text>
-      </GridCaption>
+      </PlaceholderSquare>
+      <GridCaption title={`Photo ${position}`} detail={label} detailColour={colour} />
     </Frame>
   );
 });
@@ -56,13 +49,4 @@ export const EntryTile = memo(function EntryTile({
 const Frame = styled.View`
   gap: 5px;
   margin: 0 ${TILE_MARGIN}px 12px;
-`;
-
-const Square = styled.View`
-  width: 100%;
-  aspect-ratio: 1;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${RADIUS.tile}px;
-  background-color: ${getColour('surfaceMuted')};
 `;

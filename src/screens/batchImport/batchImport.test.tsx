@@ -1,13 +1,11 @@
 import { configure, screen, waitFor } from '@testing-library/react-native';
 import { buildData } from '../../../test/builders';
 import { createShirtPhoto, NOT_AN_IMAGE } from '../../../test/images';
-import { renderApp } from '../../../test/renderApp';
+import { renderApp, type RenderedApp } from '../../../test/renderApp';
 import type { ColourName } from '../../domain/colours';
 import type { ClothingItem } from '../../domain/records';
 
 configure({ asyncUtilTimeout: 90_000 });
-
-type App = Awaited<ReturnType<typeof renderApp>>;
 
 function createPhotos(...colours: ColourName[]) {
   return Promise.all(colours.map((colour) => createShirtPhoto({ colour, width: 48, height: 48 })));
@@ -30,7 +28,7 @@ async function waitForProcessing() {
   await screen.findByText('Choose more');
 }
 
-async function saveItems(app: App): Promise<ClothingItem[]> {
+async function saveItems(app: RenderedApp): Promise<ClothingItem[]> {
   await waitForProcessing();
   await app.press('Save');
   await screen.findByText(/^Saved \d+ item/);

@@ -7,8 +7,10 @@ import { Card, Row } from '../../components/layout';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Stepper } from '../../components/Stepper';
+import { SwipeArea } from '../../components/SwipeArea';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowWindow } from '../../components/windowSize';
 import {
   addMonths,
   getFirstDate,
@@ -26,7 +28,6 @@ import { DaySheet } from './DaySheet';
 import { DuePlans } from './DuePlans';
 import { MonthGrid } from './MonthGrid';
 import { MonthPickerSheet } from './MonthPickerSheet';
-import { SwipeArea } from './SwipeArea';
 import { TodayBanner } from './TodayBanner';
 import { WearSummarySection } from './WearSummarySection';
 import { YearGrid } from './YearGrid';
@@ -38,9 +39,13 @@ const UNIT_OPTIONS = [
 
 const CONTENT_STYLE = { gap: 12 };
 
+/** Extends into the gutter, so that a day is 44 points wide on a 320-point screen. */
+const NARROW_CARD_STYLE = { marginHorizontal: -12, paddingLeft: 1, paddingRight: 1 };
+
 export function CalendarSegment(): ReactElement {
   const data = useAppData((current) => current);
   const today = useToday();
+  const isNarrow = useIsNarrowWindow();
   const isFocused = useIsFocused();
   const { formatDate } = useFormatters();
   const { firstWeekday } = useServices().locale;
@@ -95,7 +100,7 @@ export function CalendarSegment(): ReactElement {
           onPress={() => showMonth(null)}
         />
       </Toolbar>
-      <Card $padding={6} $gap={0}>
+      <Card $padding={6} $gap={0} style={isNarrow && NARROW_CARD_STYLE}>
         <Stepper unit={unit} onStep={stepCalendar}>
           <TitleButton
             aria-label={title}

@@ -2,10 +2,10 @@ import { memo, type ReactElement } from 'react';
 import styled, { css } from 'styled-components/native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { getDayOfMonth } from '../../domain/calendar/months';
+import { DAYS_PER_WEEK, getDayOfMonth } from '../../domain/calendar/months';
 import type { CalendarDay } from '../../domain/calendar/monthView';
 import { formatCount, joinParts } from '../../domain/text';
-import { RADIUS } from '../../theme/tokens';
+import { getColour, RADIUS } from '../../theme/tokens';
 import { DayPicture } from './DayPicture';
 
 interface Props {
@@ -45,7 +45,7 @@ export const DayCell = memo(function DayCell(props: Props): ReactElement {
 });
 
 const Cell = styled(Touchable)`
-  width: ${100 / 7}%;
+  width: ${100 / DAYS_PER_WEEK}%;
   align-items: center;
   gap: 2px;
   padding: 0 2px;
@@ -59,10 +59,8 @@ const NumberFrame = styled.View<{ $isToday: boolean }>`
   background-color: ${({ theme, $isToday }) => ($isToday ? theme.colours.primary : 'transparent')};
 `;
 
-/** The tile is light in both schemes, so its outline is dark in both. */
 const plannedStyle = css`
-  border: 1.5px dashed
-    ${({ theme }) => theme.colours[theme.scheme === 'dark' ? 'onPrimary' : 'primary']};
+  border: 1.5px dashed ${getColour('photoMark')};
 `;
 
 export const DayTile = styled.View<{ $status: CalendarDay['status'] }>`

@@ -1,15 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import styled from 'styled-components/native';
 import { EmptyState } from '../../components/EmptyState';
-import { Row } from '../../components/layout';
-import { SearchField } from '../../components/SearchField';
+import { SearchBar } from '../../components/SearchBar';
 import { TileList } from '../../components/TileList';
+import { findById } from '../../domain/collections';
 import type { Outfit } from '../../domain/records';
 import { searchOutfits } from '../../domain/search';
 import { useAppData } from '../../hooks/useAppData';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { findById } from '../../domain/collections';
-import { GUTTER } from '../../theme/tokens';
 import { OutfitTile } from '../shared/OutfitTile';
 
 interface Props {
@@ -45,14 +42,12 @@ export function OutfitPicker({ selectedId, onSelect, onSearchFocusChange }: Prop
   }
   return (
     <>
-      <SearchRow>
-        <SearchField
-          label="Search outfits"
-          query={query}
-          onChange={setQuery}
-          onFocusChange={onSearchFocusChange}
-        />
-      </SearchRow>
+      <SearchBar
+        label="Search outfits"
+        query={query}
+        onChange={setQuery}
+        onFocusChange={onSearchFocusChange}
+      />
       {matches.length === 0 ? (
         <EmptyState icon="search-outline" title="No matches" message="Try another name." />
       ) : (
@@ -73,7 +68,3 @@ export function OutfitPicker({ selectedId, onSelect, onSearchFocusChange }: Prop
     </>
   );
 }
-
-const SearchRow = styled(Row)`
-  padding: 0 ${GUTTER}px 2px;
-`;

@@ -1,13 +1,12 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { ScrollViewInstance } from 'react-native';
-import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Field } from '../../components/Field';
 import { EditorHeader } from '../../components/headers';
 import { ItemTray } from '../../components/items/ItemTray';
 import { Screen } from '../../components/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentBar } from '../../components/SegmentBar';
 import {
   getSelectedOutfitId,
   saveWearForm,
@@ -22,7 +21,6 @@ import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
-import { GUTTER } from '../../theme/tokens';
 import { ItemPicker } from '../shared/ItemPicker';
 import { PickerFormLayout } from '../shared/PickerFormLayout';
 import { OutfitPicker } from './OutfitPicker';
@@ -69,14 +67,12 @@ export function WearEditorScreen({ navigation, route }: ScreenProps<'WearEditor'
 
   const picker = (
     <>
-      <SwitchBar>
-        <SegmentedControl
-          label="Choose from"
-          options={PICKER_OPTIONS}
-          value={pickerName}
-          onChange={setPickerName}
-        />
-      </SwitchBar>
+      <SegmentBar
+        label="Choose from"
+        options={PICKER_OPTIONS}
+        value={pickerName}
+        onChange={setPickerName}
+      />
       {pickerName === 'items' && (
         <ItemPicker
           selectedIds={form.itemIds}
@@ -132,7 +128,3 @@ export function WearEditorScreen({ navigation, route }: ScreenProps<'WearEditor'
     </Screen>
   );
 }
-
-const SwitchBar = styled.View`
-  padding: 0 ${GUTTER}px 8px;
-`;

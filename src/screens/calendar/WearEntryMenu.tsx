@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { IconButton } from '../../components/IconButton';
-import { ActionSheet, type SheetAction } from '../../components/overlays/ActionSheet';
+import type { SheetAction } from '../../components/overlays/ActionSheet';
+import { MoreActionsButton } from '../../components/overlays/MoreActionsButton';
 import type { WearEntry } from '../../domain/records';
 import { deleteWear, updateWear } from '../../domain/wears';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -14,11 +14,11 @@ export function WearEntryMenu({ entry, title }: { entry: WearEntry; title: strin
   const commit = useUndoableCommit();
   const { DatePicker } = useServices();
   const { formatDate } = useFormatters();
-  const [overlay, setOverlay] = useState<'menu' | 'datePicker' | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { id, outfitId } = entry;
 
   function moveEntry(date: string): void {
-    setOverlay(null);
+    setIsPickerOpen(false);
     if (date !== entry.date) {
       void commit(
         (data, context) => updateWear(data, id, { date }, context),
@@ -36,7 +36,7 @@ export function WearEntryMenu({ entry, title }: { entry: WearEntry; title: strin
     {
       label: 'Move to another day',
       icon: 'calendar-outline',
-      onPress: () => setOverlay('datePicker'),
+      onPress: () => setIsPickerOpen(true),
     },
     outfitId !== null && {
       label: 'Open outfit',
@@ -53,20 +53,13 @@ export function WearEntryMenu({ entry, title }: { entry: WearEntry; title: strin
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="More actions"
-        onPress={() => setOverlay('menu')}
-      />
-      {overlay === 'menu' && (
-        <ActionSheet
-          title={title}
-          actions={actions.filter((action) => action !== false)}
-          onClose={() => setOverlay(null)}
+      <MoreActionsButton title={title} actions={actions} />
+      {isPickerOpen && (
+        <DatePicker
+          value={entry.date}
+          onSelect={moveEntry}
+          onDismiss={() => setIsPickerOpen(false)}
         />
-      )}
-      {overlay === 'datePicker' && (
-        <DatePicker value={entry.date} onSelect={moveEntry} onDismiss={() => setOverlay(null)} />
       )}
     </>
   );

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { BottomInsetContext } from '../../components/BottomInsetContext';
 import { ChipRow } from '../../components/ChipRow';
 import { IconButton } from '../../components/IconButton';
 import { Card, Row } from '../../components/layout';
@@ -30,6 +31,7 @@ const BACKGROUND_LABELS: Record<CanvasBackground, string> = {
 /** The floating toolbar, below a row that nudges the selected piece or picks the background. */
 export function CanvasToolbar({ editor, background, selectedId, onDeselect }: Props): ReactElement {
   const { arrangement, placements, setPlacements, applyChanges } = editor;
+  const bottomInset = use(BottomInsetContext);
   const layerIndex = placements.findIndex(({ itemId }) => itemId === selectedId);
   const itemId = selectedId ?? '';
   return (
@@ -63,7 +65,7 @@ export function CanvasToolbar({ editor, background, selectedId, onDeselect }: Pr
           )}
         </ChipRow>
       </OptionRow>
-      <Toolbar>
+      <Toolbar style={{ marginBottom: Math.max(bottomInset, 10) }}>
         <ToolbarButton
           icon="swap-horizontal-outline"
           label="Flip"
@@ -119,6 +121,6 @@ const Toolbar = styled(Card)`
   gap: 0px;
   width: 94%;
   max-width: 420px;
-  margin: 10px 0;
+  margin-top: 10px;
   padding: 4px;
 `;

@@ -23,11 +23,12 @@ function createFileName(outfitName: string): string {
 
 /** Draws the flat lay off screen at its output size, and saves it once every photo has loaded. */
 export function ImageExporter({ outfit, items, onFinish }: Props): ReactElement {
-  const { viewCapture, documents } = useServices();
+  const { viewCapture, documents, files } = useServices();
   const reportResult = useWriteFeedback();
   const viewRef = useRef<HostInstance>(null);
   const [loadedCount, setLoadedCount] = useState(0);
-  const isReady = loadedCount >= items.filter(getDisplayedPhoto).length;
+  const photoPaths = items.flatMap((item) => getDisplayedPhoto(item)?.uri ?? []);
+  const isReady = loadedCount >= photoPaths.filter(files.hasFile).length;
   const side = IMAGE_SIDE_PIXELS / PixelRatio.get();
 
   const saveImage = useEffectEvent(async () => {

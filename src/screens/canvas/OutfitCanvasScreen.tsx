@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { useShallow } from 'zustand/react/shallow';
-import { Button } from '../../components/Button';
-import { StackHeader } from '../../components/headers';
+import { EditorHeader } from '../../components/headers';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout';
 import { Screen } from '../../components/Screen';
@@ -16,7 +15,7 @@ import { useCommit } from '../../hooks/useCommit';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import type { ScreenProps } from '../../navigation/routes';
-import { GUTTER } from '../../theme/tokens';
+import { GUTTER, MAX_CONTENT_WIDTH } from '../../theme/tokens';
 import { DeletedRecordScreen } from '../shared/DeletedRecordScreen';
 import { CanvasToolbar } from './CanvasToolbar';
 import { EditableCanvas } from './EditableCanvas';
@@ -52,27 +51,7 @@ function CanvasEditor({ outfit }: { outfit: Outfit }): ReactElement {
 
   return (
     <Screen
-      header={
-        <StackHeader title="Arrange" isCancel onBack={navigation.goBack}>
-          <Row $gap={0}>
-            <IconButton
-              isPlain
-              icon="arrow-undo-outline"
-              label="Undo"
-              isDisabled={!editor.canUndo}
-              onPress={editor.undo}
-            />
-            <IconButton
-              isPlain
-              icon="arrow-redo-outline"
-              label="Redo"
-              isDisabled={!editor.canRedo}
-              onPress={editor.redo}
-            />
-            <Button label="Save" isCompact onPress={handleSave} />
-          </Row>
-        </StackHeader>
-      }
+      header={<EditorHeader title="Arrange" onCancel={navigation.goBack} onSave={handleSave} />}
     >
       <Stage
         testID="canvas-stage"
@@ -89,7 +68,21 @@ function CanvasEditor({ outfit }: { outfit: Outfit }): ReactElement {
           onChange={editor.setPlacements}
         />
       </Stage>
-      <PieceStrip items={items} selectedId={selectedId} onSelect={setSelectedId} />
+      <HistoryRow $gap={0}>
+        <IconButton
+          icon="arrow-undo-outline"
+          label="Undo"
+          isDisabled={!editor.canUndo}
+          onPress={editor.undo}
+        />
+        <PieceStrip items={items} selectedId={selectedId} onSelect={setSelectedId} />
+        <IconButton
+          icon="arrow-redo-outline"
+          label="Redo"
+          isDisabled={!editor.canRedo}
+          onPress={editor.redo}
+        />
+      </HistoryRow>
       <CanvasToolbar
         editor={editor}
         background={background}
@@ -106,4 +99,12 @@ const Stage = styled.View`
   justify-content: center;
   margin: 0 ${GUTTER}px;
   overflow: hidden;
+`;
+
+const HistoryRow = styled(Row)`
+  align-self: center;
+  justify-content: space-between;
+  width: 100%;
+  max-width: ${MAX_CONTENT_WIDTH}px;
+  padding: 8px ${GUTTER}px 10px;
 `;

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { ChipRow } from '../../components/ChipRow';
 import { ItemThumbnail } from '../../components/items/ItemThumbnail';
 import { Touchable } from '../../components/Touchable';
 import type { ClothingItem } from '../../domain/records';
@@ -15,27 +14,24 @@ interface Props {
 /** Selects a piece, also one that others cover on the canvas. */
 export function PieceStrip({ items, selectedId, onSelect }: Props): ReactElement {
   return (
-    <Strip>
-      <ChipRow>
-        {items.map((item) => (
-          <Entry
-            key={item.id}
-            aria-label={`Select ${item.name}`}
-            onPress={() => onSelect(item.id)}
-            $isSelected={item.id === selectedId}
-          >
-            <ItemThumbnail item={item} size={44} />
-          </Entry>
-        ))}
-      </ChipRow>
+    <Strip horizontal showsHorizontalScrollIndicator={false}>
+      {items.map((item) => (
+        <Entry
+          key={item.id}
+          aria-label={`Select ${item.name}`}
+          onPress={() => onSelect(item.id)}
+          $isSelected={item.id === selectedId}
+        >
+          <ItemThumbnail item={item} size={44} />
+        </Entry>
+      ))}
     </Strip>
   );
 }
 
-const Strip = styled.View`
-  align-self: center;
-  max-width: 100%;
-  padding: 8px 0 10px;
+const Strip = styled.ScrollView`
+  flex-grow: 0;
+  margin: 0 8px;
 `;
 
 const Entry = styled(Touchable)<{ $isSelected: boolean }>`

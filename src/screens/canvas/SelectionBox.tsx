@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import styled from 'styled-components/native';
-import { Icon } from '../../components/Icon';
+import { IconCircle } from '../../components/IconCircle';
 import { getBounds } from '../../domain/flatLay/geometry';
 import { getHandlePosition, type Handle } from '../../domain/flatLay/hitTesting';
 import type { Placement } from '../../domain/records';
-import { PALETTES } from '../../theme/palettes';
-import { getColour, RADIUS } from '../../theme/tokens';
+import { getColour } from '../../theme/tokens';
 
 interface Props {
   itemId: string;
@@ -16,7 +15,7 @@ interface Props {
   livePlacements: SharedValue<Placement[]>;
 }
 
-const HANDLE_SIZE = 28;
+const HANDLE_SIZE = 26;
 
 /** Drawing only: the canvas's pan gesture hit-tests the handles. */
 export function SelectionBox(props: Props): ReactElement {
@@ -54,28 +53,26 @@ function HandleMark({
     return { transform: [{ translateX: x * side }, { translateY: y * side }] };
   });
   return (
-    <HandleCircle style={positionStyle}>
-      <Icon name={handle === 'rotate' ? 'refresh' : 'resize'} size={16} colour="onPrimary" />
-    </HandleCircle>
+    <HandleFrame style={positionStyle}>
+      <IconCircle
+        icon={handle === 'rotate' ? 'refresh' : 'resize'}
+        colour="onPhotoMark"
+        fill="photoMark"
+        diameter={HANDLE_SIZE}
+        iconSize={16}
+      />
+    </HandleFrame>
   );
 }
 
-/** The canvas is light in both schemes. */
 const Outline = styled(Animated.View)`
   position: absolute;
-  border: 1.5px dashed ${PALETTES.cedar.light.textMuted};
+  border: 1.5px dashed ${getColour('photoMark')};
   border-radius: 4px;
 `;
 
-const HandleCircle = styled(Animated.View)`
+const HandleFrame = styled(Animated.View)`
   position: absolute;
   top: ${-HANDLE_SIZE / 2}px;
   left: ${-HANDLE_SIZE / 2}px;
-  width: ${HANDLE_SIZE}px;
-  height: ${HANDLE_SIZE}px;
-  align-items: center;
-  justify-content: center;
-  border: 2px solid ${getColour('surface')};
-  border-radius: ${RADIUS.full}px;
-  background-color: ${getColour('primary')};
 `;

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
-import { createPiece } from '../../components/outfits/createPiece';
+import { createLayoutPiece } from '../../components/outfits/createLayoutPiece';
 import { arePlacementsEqual } from '../../domain/flatLay/edits';
-import { createHistory, pushState, redoStep, undoStep } from '../../domain/flatLay/history';
 import { resolvePlacements } from '../../domain/flatLay/resolvePlacements';
+import { createUndoHistory, pushState, redoStep, undoStep } from '../../domain/flatLay/undoHistory';
 import type { ClothingItem, Outfit, Placement } from '../../domain/records';
 import { useAppData } from '../../hooks/useAppData';
 
@@ -26,10 +26,10 @@ export interface ArrangementEditor {
 export function useArrangement(outfit: Outfit, items: ClothingItem[]): ArrangementEditor {
   const categories = useAppData((data) => data.categories);
   const saved = { placements: outfit.placements, background: outfit.background };
-  const [history, setHistory] = useState(() => createHistory(saved));
+  const [history, setHistory] = useState(() => createUndoHistory(saved));
   const arrangement = history.present;
   const pieces = useMemo(
-    () => items.map((item) => createPiece(categories, item)),
+    () => items.map((item) => createLayoutPiece(categories, item)),
     [categories, items],
   );
   const placements = useMemo(

@@ -44,8 +44,8 @@ export function BarColumn(props: Props): ReactElement {
         </ValueText>
         <Svg aria-hidden width="100%" height={height}>
           <Rect
-            x="16%"
-            width="68%"
+            x="20%"
+            width="60%"
             height={height}
             rx={Math.min(5, height / 2)}
             fill={isEmpty ? colours.outline : colours.primary}
@@ -79,6 +79,5 @@ const Container = styled.View`
 const ValueText = styled(Text)`
   width: 90px;
   max-width: 90px;
-  font-size: 11px;
   pointer-events: none;
 `;

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { buildData, buildItem, buildWear } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
 
@@ -43,4 +44,28 @@ it('shows a chart as a list', async () => {
   await press('Show wears as a list');
 
   expect(screen.getByRole('button', { name: 'Nov 2026, 1' })).toBeOnTheScreen();
+});
+
+describe('a chart of more than six months', () => {
+  beforeAll(() =>
+    Dimensions.set({ window: { ...Dimensions.get('window'), width: 390, height: 844 } }),
+  );
+
+  const wears = [buildWear({ itemIds: ['tee'], date: '2026-03-20' })];
+
+  it('opens on the latest page that has a value', async () => {
+    const { press } = await renderApp({ data: { ...data, wears } });
+
+    await press('Insights');
+
+    expect(await screen.findByText('Feb 2026 – Jul 2026')).toBeOnTheScreen();
+  });
+
+  it('steps to the earlier months', async () => {
+    const { press } = await openInsights();
+
+    await press('Previous 6 months of wears');
+
+    expect(screen.getByText('Feb 2026 – Jul 2026')).toBeOnTheScreen();
+  });
 });

@@ -1,20 +1,17 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { StackHeader } from '../../components/headers';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentBar } from '../../components/SegmentBar';
 import { computeInsights } from '../../domain/insights/insights';
 import { PERIODS, type Period } from '../../domain/insights/periods';
 import { useAppData } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsFirstRender } from '../../components/useIsFirstRender';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
-import { GUTTER, MAX_CONTENT_WIDTH } from '../../theme/tokens';
 import { BreakdownCard } from './BreakdownCard';
 import { IdleItemsCard } from './IdleItemsCard';
 import { OmittedItemsLink } from './OmittedItemsLink';
@@ -30,24 +27,22 @@ const PERIOD_LABELS: Record<Period, string> = {
 };
 const PERIOD_OPTIONS = PERIODS.map((value) => ({ value, label: PERIOD_LABELS[value] }));
 
+const CONTENT_STYLE = { gap: 12 };
+
 export function InsightsScreen({ navigation }: ScreenProps<'Insights'>): ReactElement {
   const hasItems = useAppData((data) => data.items.length > 0);
   const [period, setPeriod] = useState<Period>('twelveMonths');
   return (
-    <Screen
-      omitsBottomInset
-      header={<StackHeader title="Insights" onBack={() => navigation.goBack()} />}
-    >
+    <Screen header={<StackHeader title="Insights" onBack={navigation.goBack} />}>
       {hasItems ? (
         <>
-          <PeriodBar>
-            <SegmentedControl
-              label="Period"
-              options={PERIOD_OPTIONS}
-              value={period}
-              onChange={setPeriod}
-            />
-          </PeriodBar>
+          <SegmentBar
+            isCentred
+            label="Period"
+            options={PERIOD_OPTIONS}
+            value={period}
+            onChange={setPeriod}
+          />
           <InsightCards period={period} />
         </>
       ) : (
@@ -66,53 +61,42 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>): ReactEl
 function InsightCards({ period }: { period: Period }): ReactElement {
   const data = useAppData((current) => current);
   const today = useToday();
-  const insets = useSafeAreaInsets();
-  const isFirstRender = useIsFirstRender();
   const { formatNumber, formatPrice } = useFormatters();
   const insights = useMemo(() => computeInsights(data, period, today), [data, period, today]);
   const { spending, rankings } = insights;
   return (
-    <ScrollBody contentContainerStyle={{ gap: 12, paddingBottom: insets.bottom + GUTTER }}>
+    <ScrollBody contentContainerStyle={CONTENT_STYLE}>
       <OverviewCard insights={insights} />
-      {!isFirstRender && (
-        <>
-          <TimelineCard
-            key={`wears-${period}`}
-            icon="calendar-outline"
-            title="Wears"
-            listTitle="Worn"
-            period={period}
-            bars={insights.wearBars}
-            formatValue={formatNumber}
-            emptyHint="Log outfits in the Calendar, on the Outfits tab, to see your wears over time."
-          />
-          <BreakdownCard breakdowns={insights.breakdowns} />
-          <MostWornCard rankings={rankings} />
-          <CostPerWearCard rankings={rankings} />
-          <IdleItemsCard idleItems={insights.idleItems} />
-          <TimelineCard
-            key={`spending-${period}`}
-            icon="wallet-outline"
-            title="Spending"
-            listTitle="Bought"
-            period={period}
-            bars={spending.bars}
-            formatValue={formatPrice}
-            emptyHint="No purchases in this period. Give your items a price and a purchase date to see what you spend."
-          >
-            <OmittedItemsLink items={spending.unpricedItems} fieldName="price" />
-            <OmittedItemsLink items={spending.undatedItems} fieldName="purchase date" />
-          </TimelineCard>
-          <SalesCard sales={insights.sales} />
-        </>
-      )}
+      <Deferred>
+        <TimelineCard
+          key={`wears-${period}`}
+          icon="calendar-outline"
+          title="Wears"
+          listTitle="Worn"
+          period={period}
+          bars={insights.wearBars}
+          formatValue={formatNumber}
+          emptyHint="Log outfits in the Calendar, on the Outfits tab, to see your wears over time."
+        />
+        <BreakdownCard breakdowns={insights.breakdowns} />
+        <MostWornCard rankings={rankings} />
+        <CostPerWearCard rankings={rankings} />
+        <IdleItemsCard idleItems={insights.idleItems} />
+        <TimelineCard
+          key={`spending-${period}`}
+          icon="wallet-outline"
+          title="Spending"
+          listTitle="Bought"
+          period={period}
+          bars={spending.bars}
+          formatValue={formatPrice}
+          emptyHint="No purchases in this period. Give your items a price and a purchase date to see what you spend."
+        >
+          <OmittedItemsLink items={spending.unpricedItems} fieldName="price" />
+          <OmittedItemsLink items={spending.undatedItems} fieldName="purchase date" />
+        </TimelineCard>
+        <SalesCard sales={insights.sales} />
+      </Deferred>
     </ScrollBody>
   );
 }
-
-const PeriodBar = styled.View`
-  align-self: center;
-  width: 100%;
-  max-width: ${MAX_CONTENT_WIDTH}px;
-  padding: 0 ${GUTTER}px 8px;
-`;

@@ -2,41 +2,30 @@ import { useState, type ReactElement } from 'react';
 import { FavouriteButton } from '../../components/FavouriteButton';
 import { StackHeader } from '../../components/headers';
 import { IconButton } from '../../components/IconButton';
-import { ActionSheet, type SheetAction } from '../../components/overlays/ActionSheet';
+import { MoreActionsButton } from '../../components/overlays/MoreActionsButton';
 import type { ClothingItem } from '../../domain/records';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useUpdateItems } from '../../hooks/useUpdateItems';
 import { ArchiveSheet } from '../archive/ArchiveSheet';
 import { useItemDeletion } from '../shared/useItemDeletion';
 
-export function ItemDetailHeader({ item }: { item: ClothingItem }): ReactElement {
+interface Props {
+  item: ClothingItem;
+  showsTitle: boolean;
+}
+
+export function ItemDetailHeader({ item, showsTitle }: Props): ReactElement {
   const navigation = useAppNavigation();
   const updateItems = useUpdateItems();
   const requestDeletion = useItemDeletion();
-  const [sheet, setSheet] = useState<'menu' | 'archive' | null>(null);
-  const closeSheet = (): void => setSheet(null);
+  const [isArchiveSheetOpen, setIsArchiveSheetOpen] = useState(false);
 
   async function handleDelete(): Promise<void> {
-    if ((await requestDeletion([item])) === 'archiveRequested') {
-      setSheet('archive');
-    }
+    setIsArchiveSheetOpen((await requestDeletion([item])) === 'archiveRequested');
   }
 
-  const archiveAction: SheetAction = {
-    icon: 'archive-outline',
-    label: 'Archive',
-    detail: 'Sold, donated or worn out',
-    onPress: () => setSheet('archive'),
-  };
-  const deleteAction: SheetAction = {
-    icon: 'trash-outline',
-    label: 'Delete',
-    isDestructive: true,
-    onPress: () => void handleDelete(),
-  };
-
   return (
-    <StackHeader onBack={navigation.goBack}>
+    <StackHeader title={showsTitle ? item.name : undefined} onBack={navigation.goBack}>
       <FavouriteButton
         isFavourite={item.isFavourite}
         onChange={(isFavourite) => void updateItems([item.id], { isFavourite })}
@@ -46,19 +35,26 @@ export function ItemDetailHeader({ item }: { item: ClothingItem }): ReactElement
         label="Edit"
         onPress={() => navigation.navigate('ItemEditor', { itemId: item.id })}
       />
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="More actions"
-        onPress={() => setSheet('menu')}
+      <MoreActionsButton
+        title={item.name}
+        actions={[
+          item.archive === null && {
+            icon: 'archive-outline',
+            label: 'Archive',
+            detail: 'Sold, donated or worn out',
+            onPress: () => setIsArchiveSheetOpen(true),
+          },
+          {
+            icon: 'trash-outline',
+            label: 'Delete',
+            isDestructive: true,
+            onPress: () => void handleDelete(),
+          },
+        ]}
       />
-      {sheet === 'menu' && (
-        <ActionSheet
-          title={item.name}
-          actions={item.archive ? [deleteAction] : [archiveAction, deleteAction]}
-          onClose={closeSheet}
-        />
+      {isArchiveSheetOpen && (
+        <ArchiveSheet itemIds={[item.id]} onClose={() => setIsArchiveSheetOpen(false)} />
       )}
-      {sheet === 'archive' && <ArchiveSheet itemIds={[item.id]} onClose={closeSheet} />}
     </StackHeader>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Deferred } from '../../components/Deferred';
-import { HeroFrame } from '../../components/HeroFrame';
+import { HeroFrame, useHeaderTitle } from '../../components/HeroFrame';
 import { ItemThumbnail } from '../../components/items/ItemThumbnail';
 import { NotesCard } from '../../components/NotesCard';
 import { Screen } from '../../components/Screen';
@@ -21,18 +21,19 @@ import { ItemSummary } from './ItemSummary';
 
 export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'>): ReactElement {
   const item = useAppData((data) => findById(data.items, route.params.itemId));
+  const { showsTitle, onScroll } = useHeaderTitle();
   if (!item) {
     return <DeletedRecordScreen />;
   }
   const picture = <ItemThumbnail item={item} isFullSize />;
   return (
     <Screen
-      header={<ItemDetailHeader item={item} />}
+      header={<ItemDetailHeader item={item} showsTitle={showsTitle} />}
       footer={
         item.archive ? <PutBackButton itemId={item.id} /> : <WearTodayButton itemIds={[item.id]} />
       }
     >
-      <ScrollBody>
+      <ScrollBody onScroll={onScroll}>
         <HeroFrame>
           {item.photoUri === null ? (
             picture

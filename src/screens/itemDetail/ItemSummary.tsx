@@ -5,7 +5,7 @@ import { Column, Row } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { findById } from '../../domain/collections';
-import { SEASON_LABELS } from '../../domain/items';
+import { formatSeasons } from '../../domain/items';
 import type { ClothingItem } from '../../domain/records';
 import { joinParts } from '../../domain/text';
 import { useAppData } from '../../hooks/useAppData';
@@ -20,7 +20,7 @@ export function ItemSummary({ item }: { item: ClothingItem }): ReactElement {
   const formatters = useFormatters();
   const updateItems = useUpdateItems();
   const categoryName = useAppData((data) => findById(data.categories, item.categoryId)?.name);
-  const seasons = item.seasons.map((season) => SEASON_LABELS[season]).join(', ');
+  const seasons = formatSeasons(item.seasons);
   return (
     <Column>
       <Column $gap={2}>

@@ -23,7 +23,6 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   }
   return (
     <Screen
-      omitsBottomInset
       header={
         <StackHeader title={item.name} onBack={navigation.goBack}>
           <IconButton icon="remove" label="Zoom out" onPress={() => zoomBy(1 / ZOOM_STEP)} />

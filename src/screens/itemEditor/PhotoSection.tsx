@@ -3,19 +3,20 @@ import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { ItemImage } from '../../components/items/ItemImage';
-import { ItemThumbnail } from '../../components/items/ItemThumbnail';
 import { Card, Column, Row } from '../../components/layout';
 import { ActionSheet, type SheetAction } from '../../components/overlays/ActionSheet';
 import { Text } from '../../components/Text';
 import { ToolbarButton } from '../../components/ToolbarButton';
-import { resolveColour, selectCutout } from '../../domain/itemSuggestions';
-import { isTransparentPhoto } from '../../domain/itemPhoto';
+import { isTransparentPhoto, selectCutout } from '../../domain/itemPhoto';
+import { resolveColour } from '../../domain/itemSuggestions';
 import { getColour, RADIUS } from '../../theme/tokens';
 import { CutoutSwitch } from '../shared/itemEntry/CutoutSwitch';
 import { PhotoNotice } from '../shared/itemEntry/PhotoNotice';
-import { CropButton, TouchUpButton } from './PhotoTools';
+import { CropButton } from './CropButton';
+import { PhotoSourceCard } from './PhotoSourceCard';
+import { TouchUpButton } from './TouchUpButton';
 import type { ItemFormControl } from './useItemForm';
-import type { PhotoJobs, PhotoStage } from './usePhotoJobs';
+import type { PhotoJobs, PhotoJobStage } from './usePhotoJobs';
 import type { PhotoSources } from './usePhotoSources';
 
 interface Props {
@@ -26,7 +27,7 @@ interface Props {
   onAddSeveral?: () => void;
 }
 
-const STAGE_LABELS: Record<PhotoStage, string> = {
+const STAGE_LABELS: Record<PhotoJobStage, string> = {
   importing: 'Preparing the photo…',
   analysing: 'Finding the garment…',
   cutting: 'Cutting it out…',
@@ -48,15 +49,13 @@ export function PhotoSection({ control, jobs, sources, onAddSeveral }: Props): R
       detail: 'A picture or cut-out that you copied',
       onPress: sources.paste,
     },
-  ];
-  if (photoUri !== null) {
-    actions.push({
+    {
       label: 'Remove photo',
       icon: 'trash-outline',
       isDestructive: true,
       onPress: jobs.removePhoto,
-    });
-  }
+    },
+  ];
 
   function switchVersion(path: string, isCutoutSelected: boolean): void {
     if (isCutoutSelected && cutout === null && jobs.stage === null) {
@@ -70,21 +69,7 @@ export function PhotoSection({ control, jobs, sources, onAddSeveral }: Props): R
   return (
     <Column $gap={12}>
       {photoUri === null && jobs.stage === null ? (
-        <EmptyCard>
-          <ItemThumbnail item={appearance} size={96} />
-          <EmptyActions $gap={4}>
-            <Button label="Add photo" icon="camera-outline" onPress={() => setIsSheetOpen(true)} />
-            {onAddSeveral && (
-              <Button
-                label="Add several"
-                icon="images-outline"
-                variant="text"
-                isCompact
-                onPress={onAddSeveral}
-              />
-            )}
-          </EmptyActions>
-        </EmptyCard>
+        <PhotoSourceCard appearance={appearance} sources={sources} onAddSeveral={onAddSeveral} />
       ) : (
         <Card $padding={8} $gap={8}>
           <Picture>
@@ -120,7 +105,13 @@ export function PhotoSection({ control, jobs, sources, onAddSeveral }: Props): R
   );
 }
 
-function Progress({ stage, onCancel }: { stage: PhotoStage; onCancel: () => void }): ReactElement {
+function Progress({
+  stage,
+  onCancel,
+}: {
+  stage: PhotoJobStage;
+  onCancel: () => void;
+}): ReactElement {
   const { colours } = useTheme();
   return (
     <ProgressPill>
@@ -132,18 +123,6 @@ function Progress({ stage, onCancel }: { stage: PhotoStage; onCancel: () => void
     </ProgressPill>
   );
 }
-
-const EmptyCard = styled(Card)`
-  flex-direction: row;
-  flex-wrap: wrap;
-  align-items: center;
-  justify-content: center;
-  gap: 12px;
-`;
-
-const EmptyActions = styled(Column)`
-  flex-grow: 1;
-`;
 
 const Picture = styled.View`
   width: 100%;

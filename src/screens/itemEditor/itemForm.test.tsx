@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildData, buildItem } from '../../../test/builders';
+import { submitItem } from '../../../test/itemEditor';
 import { renderApp } from '../../../test/renderApp';
 import { runInTimeZone } from '../../../test/timeZones';
 import type { ClothingItem } from '../../domain/records';
@@ -18,20 +19,11 @@ async function openExistingItem(fields: Partial<ClothingItem> = {}) {
   return app;
 }
 
-type App = Awaited<ReturnType<typeof renderApp>>;
-
-/** Saves, waits for the editor to close, and returns the last stored item. */
-async function saveItem(app: App): Promise<ClothingItem> {
-  await app.press('Save');
-  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
-  return app.readStored('items').at(-1);
-}
-
 describe('the basic form', () => {
   it('files a new item under the first category', async () => {
     const app = await openNewItem();
 
-    expect(await saveItem(app)).toMatchObject({ name: 'Linen shirt', categoryId: 'tops' });
+    expect(await submitItem(app)).toMatchObject({ name: 'Linen shirt', categoryId: 'tops' });
   });
 
   it('saves one record when Save is tapped twice quickly', async () => {
@@ -55,7 +47,7 @@ describe('the basic form', () => {
     await app.press('Keep editing');
     await app.fill('Notes', 'second');
 
-    expect((await saveItem(app)).notes).toBe('second');
+    expect((await submitItem(app)).notes).toBe('second');
   });
 
   it('closes without a question when nothing changed', async () => {
@@ -72,7 +64,7 @@ describe('the basic form', () => {
     await app.fill('Category name', 'Hats');
     await app.press('Add category');
 
-    const item = await saveItem(app);
+    const item = await submitItem(app);
 
     expect(app.readStored('categories').at(-1)).toMatchObject({
       id: item.categoryId,
@@ -110,7 +102,7 @@ describe('the basic form', () => {
     const app = await openExistingItem({ isFavourite: true, isInLaundry: true });
     await app.fill('Name', 'Old tee');
 
-    expect(await saveItem(app)).toMatchObject({
+    expect(await submitItem(app)).toMatchObject({
       name: 'Old tee',
       isFavourite: true,
       isInLaundry: true,
@@ -128,7 +120,7 @@ describe('More details', () => {
     await app.user.type(screen.getByLabelText('Tags'), 'Linen', { submitEditing: true });
     await app.fill('Location', 'Loft box 2');
 
-    expect(await saveItem(app)).toMatchObject({
+    expect(await submitItem(app)).toMatchObject({
       brand: 'Arket',
       size: 'M',
       seasons: ['summer'],
@@ -142,7 +134,7 @@ describe('More details', () => {
     await app.press('More details');
     await app.fill('Tags', 'WORK');
 
-    expect((await saveItem(app)).tags).toEqual(['Work']);
+    expect((await submitItem(app)).tags).toEqual(['Work']);
   });
 
   it('completes a brand that is in use', async () => {
@@ -166,9 +158,9 @@ describe('More details', () => {
     await app.press('More details');
     await app.fill('Price', text);
 
-    const firstPrice = (await saveItem(app)).price;
+    const firstPrice = (await submitItem(app)).price;
     await app.press('Edit');
-    const secondPrice = (await saveItem(app)).price;
+    const secondPrice = (await submitItem(app)).price;
 
     expect([firstPrice, secondPrice]).toEqual([expected, expected]);
   });
@@ -197,13 +189,13 @@ describe('More details', () => {
       await app.press('Purchase date');
       await fireEvent.changeText(screen.getByLabelText('Date picker'), '2026-03-01');
 
-      await saveItem(app);
+      await submitItem(app);
       await app.press('Edit');
-      await saveItem(app);
+      await submitItem(app);
       await app.press('Edit');
 
       expect(screen.getByText('1 Mar 2026')).toBeOnTheScreen();
-      expect((await saveItem(app)).purchaseDate).toBe('2026-03-01');
+      expect((await submitItem(app)).purchaseDate).toBe('2026-03-01');
     });
   });
 });

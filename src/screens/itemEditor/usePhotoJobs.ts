@@ -10,17 +10,17 @@ import { discardDraftFiles } from '../../photos/itemDraft';
 import { enqueuePhotoJob } from '../../photos/photoQueue';
 import type { PhotoProblem } from '../shared/itemEntry/PhotoNotice';
 
-export type PhotoStage = 'importing' | 'analysing' | 'cutting';
+export type PhotoJobStage = 'importing' | 'analysing' | 'cutting';
 
 interface Job {
-  stage: PhotoStage;
+  stage: PhotoJobStage;
   controller: AbortController;
   /** Resolves to false when the job fails. */
   result: Promise<boolean>;
 }
 
 export interface PhotoJobs {
-  stage: PhotoStage | null;
+  stage: PhotoJobStage | null;
   problem: PhotoProblem | null;
   setProblem: (problem: PhotoProblem | null) => void;
   reportError: (error: unknown) => void;
@@ -40,7 +40,7 @@ export interface PhotoJobs {
 /** Runs the editor's photo work, one stage at a time. Starting a stage cancels the previous one. */
 export function usePhotoJobs(store: StoreApi<ItemForm>): PhotoJobs {
   const services = useServices();
-  const [stage, setStage] = useState<PhotoStage | null>(null);
+  const [stage, setStage] = useState<PhotoJobStage | null>(null);
   const [problem, setProblem] = useState<PhotoProblem | null>(null);
   const jobRef = useRef<Job | null>(null);
 
@@ -63,7 +63,7 @@ export function usePhotoJobs(store: StoreApi<ItemForm>): PhotoJobs {
   }
 
   function startJob<Output>(
-    jobStage: PhotoStage,
+    jobStage: PhotoJobStage,
     run: (signal: AbortSignal) => Promise<Output>,
     onOutput: (output: Output) => void,
   ): void {
@@ -71,7 +71,7 @@ export function usePhotoJobs(store: StoreApi<ItemForm>): PhotoJobs {
     setStage(jobStage);
     setProblem(null);
     const controller = new AbortController();
-    const settle = (report: () => void): void => {
+    const finishJob = (report: () => void): void => {
       if (!controller.signal.aborted) {
         cancel();
         report();
@@ -79,11 +79,11 @@ export function usePhotoJobs(store: StoreApi<ItemForm>): PhotoJobs {
     };
     const result = enqueuePhotoJob(() => run(controller.signal)).then(
       (output) => {
-        settle(() => onOutput(output));
+        finishJob(() => onOutput(output));
         return true;
       },
       (error: unknown) => {
-        settle(() => reportError(error));
+        finishJob(() => reportError(error));
         return false;
       },
     );

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import type { ScrollViewInstance } from 'react-native';
+import type { ScrollViewInstance, TextInputInstance } from 'react-native';
 import { Field } from '../../components/Field';
 import { EditorHeader } from '../../components/headers';
 import { ItemTray } from '../../components/items/ItemTray';
@@ -30,12 +30,14 @@ export function OutfitBuilderScreen({
   const commit = useCommit();
   const exit = useDiscardGuard(isDirty);
   const formRef = useRef<ScrollViewInstance>(null);
+  const nameRef = useRef<TextInputInstance>(null);
   const [isSearching, setIsSearching] = useState(false);
 
   const handleSave = useExclusiveAction(async () => {
     const { name: nameError, ...otherErrors } = validate();
     if (nameError) {
       formRef.current?.scrollTo({ y: 0 });
+      nameRef.current?.focus();
     } else if (Object.values(otherErrors).some(Boolean)) {
       formRef.current?.scrollToEnd();
     } else if (await commit((data, context) => saveOutfit(data, input, context), 'Saved')) {
@@ -78,6 +80,7 @@ export function OutfitBuilderScreen({
           />
         </Field>
         <TextField
+          ref={nameRef}
           label="Name"
           placeholder="Give it a name"
           value={input.name}

@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FavouriteButton } from '../../components/FavouriteButton';
 import { StackHeader } from '../../components/headers';
 import { IconButton } from '../../components/IconButton';
-import { ActionSheet } from '../../components/overlays/ActionSheet';
+import { MoreActionsButton } from '../../components/overlays/MoreActionsButton';
 import { addDays } from '../../domain/dates';
 import { deleteOutfit, duplicateOutfit, updateOutfit } from '../../domain/outfits';
 import type { Outfit } from '../../domain/records';
@@ -15,15 +15,15 @@ import { useToday } from '../../hooks/useToday';
 interface Props {
   outfit: Outfit;
   isIncomplete: boolean;
+  showsTitle: boolean;
 }
 
-export function OutfitDetailHeader({ outfit, isIncomplete }: Props): ReactElement {
+export function OutfitDetailHeader({ outfit, isIncomplete, showsTitle }: Props): ReactElement {
   const navigation = useAppNavigation();
   const { generateId } = useServices();
   const commit = useCommit();
   const confirm = useConfirm();
   const today = useToday();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const outfitId = outfit.id;
 
   async function handleDuplicate(): Promise<void> {
@@ -50,7 +50,7 @@ export function OutfitDetailHeader({ outfit, isIncomplete }: Props): ReactElemen
   }
 
   return (
-    <StackHeader onBack={navigation.goBack}>
+    <StackHeader title={showsTitle ? outfit.name : undefined} onBack={navigation.goBack}>
       <FavouriteButton
         isFavourite={outfit.isFavourite}
         onChange={(isFavourite) =>
@@ -62,38 +62,29 @@ export function OutfitDetailHeader({ outfit, isIncomplete }: Props): ReactElemen
         label="Edit"
         onPress={() => navigation.navigate('OutfitBuilder', { outfitId })}
       />
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="More actions"
-        onPress={() => setIsMenuOpen(true)}
+      <MoreActionsButton
+        title={outfit.name}
+        actions={[
+          {
+            icon: 'calendar-outline',
+            label: 'Plan for a day',
+            isDisabled: isIncomplete,
+            onPress: () => navigation.navigate('WearEditor', { date: addDays(today, 1), outfitId }),
+          },
+          {
+            icon: 'copy-outline',
+            label: 'Duplicate',
+            isDisabled: isIncomplete,
+            onPress: () => void handleDuplicate(),
+          },
+          {
+            icon: 'trash-outline',
+            label: 'Delete',
+            isDestructive: true,
+            onPress: () => void handleDelete(),
+          },
+        ]}
       />
-      {isMenuOpen && (
-        <ActionSheet
-          title={outfit.name}
-          onClose={() => setIsMenuOpen(false)}
-          actions={[
-            {
-              icon: 'calendar-outline',
-              label: 'Plan for a day',
-              isDisabled: isIncomplete,
-              onPress: () =>
-                navigation.navigate('WearEditor', { date: addDays(today, 1), outfitId }),
-            },
-            {
-              icon: 'copy-outline',
-              label: 'Duplicate',
-              isDisabled: isIncomplete,
-              onPress: () => void handleDuplicate(),
-            },
-            {
-              icon: 'trash-outline',
-              label: 'Delete',
-              isDestructive: true,
-              onPress: () => void handleDelete(),
-            },
-          ]}
-        />
-      )}
     </StackHeader>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
 import { Deferred } from '../../components/Deferred';
 import { FactList } from '../../components/FactList';
+import { useHeaderTitle } from '../../components/HeroFrame';
 import { Column, Row } from '../../components/layout';
 import { NotesCard } from '../../components/NotesCard';
 import { Notice } from '../../components/Notice';
@@ -9,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
 import { findById, resolveIds } from '../../domain/collections';
-import { getUnavailableLabel, isAvailable } from '../../domain/items';
+import { describeUnavailableItems } from '../../domain/items';
 import { MIN_OUTFIT_ITEMS } from '../../domain/limits';
 import { isIncomplete } from '../../domain/outfits';
 import { formatCount } from '../../domain/text';
@@ -29,20 +30,25 @@ export function OutfitDetailScreen({ route }: ScreenProps<'OutfitDetail'>): Reac
   const occasionName = useAppData((data) => findById(data.occasions, outfit?.occasionId)?.name);
   const allItems = useAppData((data) => data.items);
   const { formatTimestamp } = useFormatters();
+  const { showsTitle, onScroll } = useHeaderTitle();
   if (!outfit) {
     return <DeletedRecordScreen />;
   }
   const items = resolveIds(allItems, outfit.itemIds);
   const isOutfitIncomplete = isIncomplete(outfit, allItems);
-  const unavailableLines = items
-    .filter((item) => !isAvailable(item))
-    .map((item) => `${item.name}: ${getUnavailableLabel(item)?.toLowerCase()}`);
+  const unavailableLines = describeUnavailableItems(items);
   return (
     <Screen
-      header={<OutfitDetailHeader outfit={outfit} isIncomplete={isOutfitIncomplete} />}
+      header={
+        <OutfitDetailHeader
+          outfit={outfit}
+          isIncomplete={isOutfitIncomplete}
+          showsTitle={showsTitle}
+        />
+      }
       footer={items.length > 0 && <WearTodayButton itemIds={outfit.itemIds} outfitId={outfit.id} />}
     >
-      <ScrollBody>
+      <ScrollBody onScroll={onScroll}>
         {items.length > 0 && <OutfitPicture outfit={outfit} items={items} />}
         <Column $gap={4}>
           <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>

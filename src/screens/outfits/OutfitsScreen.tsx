@@ -1,14 +1,13 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { createElement, type ComponentType, type ReactElement } from 'react';
-import styled from 'styled-components/native';
 import { TabHeader } from '../../components/headers';
 import { LayoutToggle } from '../../components/LayoutToggle';
 import { Screen } from '../../components/Screen';
-import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
+import { SegmentBar } from '../../components/SegmentBar';
+import type { SegmentOption } from '../../components/SegmentedControl';
 import { useAppData } from '../../hooks/useAppData';
 import { useUpdateSettings } from '../../hooks/useCommit';
 import type { OutfitsSegment, TabParamList } from '../../navigation/routes';
-import { GUTTER } from '../../theme/tokens';
 import { SavedOutfits } from './SavedOutfits';
 
 const SEGMENTS: SegmentOption<OutfitsSegment>[] = [
@@ -49,19 +48,13 @@ export function OutfitsScreen({
         </TabHeader>
       }
     >
-      <SegmentBar>
-        <SegmentedControl
-          label="Section"
-          options={SEGMENTS}
-          value={segment}
-          onChange={(value) => navigation.setParams({ segment: value })}
-        />
-      </SegmentBar>
+      <SegmentBar
+        label="Section"
+        options={SEGMENTS}
+        value={segment}
+        onChange={(value) => navigation.setParams({ segment: value })}
+      />
       {createElement(SEGMENT_LOADERS[segment]())}
     </Screen>
   );
 }
-
-const SegmentBar = styled.View`
-  padding: 0 ${GUTTER}px 10px;
-`;

@@ -12,7 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { BrushStroke, Point, Size } from '../../domain/imaging/types';
 import { PHOTO_OVERLAY_COLOURS } from '../../theme/photoEditorColours';
 import { MaskOutline } from './MaskOutline';
-import { Overlay, toPhotoPoint } from './PhotoStage';
+import { OverlayFrame, toPhotoPoint } from './PhotoStage';
 import type { MaskPreview } from './useMaskPreview';
 
 type Brush = Omit<BrushStroke, 'points'>;
@@ -28,8 +28,8 @@ interface Props {
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-/** The spots that a screen reader can paint: the centres of a three by three grid. */
-const SPOTS = [
+/** The points that a screen reader can paint: the centres of a three by three grid. */
+const ACTION_POINTS = [
   ['top left', 'top centre', 'top right'],
   ['middle left', 'centre', 'middle right'],
   ['bottom left', 'bottom centre', 'bottom right'],
@@ -98,14 +98,19 @@ export function BrushOverlay({
   const verb = brush.mode === 'keep' ? 'Keep' : 'Remove';
   return (
     <GestureDetector gesture={useCompetingGestures(pan, tap)}>
-      <Overlay collapsable={false}>
+      <OverlayFrame collapsable={false}>
         <View
           accessible
           role="img"
           aria-label="Photo with the cut-out outlined"
-          accessibilityActions={SPOTS.map(({ name }) => ({ name, label: `${verb} ${name}` }))}
+          accessibilityActions={ACTION_POINTS.map(({ name }) => ({
+            name,
+            label: `${verb} ${name}`,
+          }))}
           onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-            onPaint(SPOTS.filter(({ name }) => name === actionName).map(({ point }) => point))
+            onPaint(
+              ACTION_POINTS.filter(({ name }) => name === actionName).map(({ point }) => point),
+            )
           }
         >
           <Svg width={size.width} height={size.height} pointerEvents="none">
@@ -122,7 +127,7 @@ export function BrushOverlay({
             <AnimatedPath animatedProps={liveProps} {...getBrushProps(brush, size)} />
           </Svg>
         </View>
-      </Overlay>
+      </OverlayFrame>
     </GestureDetector>
   );
 }

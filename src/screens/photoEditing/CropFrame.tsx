@@ -72,8 +72,8 @@ export function CropFrame({ crop, liveCrop, size, onNudge }: Props): ReactElemen
         <Shade style={[{ borderWidth: thickness }, shadeStyle]} />
       </ShadeClip>
       <Frame style={frameStyle}>
-        <Thirds style={VERTICAL_THIRDS} />
-        <Thirds style={HORIZONTAL_THIRDS} />
+        <GridLines style={VERTICAL_THIRDS} />
+        <GridLines style={HORIZONTAL_THIRDS} />
         <View
           style={StyleSheet.absoluteFill}
           {...getHandleProps(describeCrop(crop), WHOLE_RECTANGLE)}
@@ -131,7 +131,7 @@ const Frame = styled(Animated.View)`
   border: 1px solid ${PHOTO_OVERLAY_COLOURS.cropFrame};
 `;
 
-const Thirds = styled.View`
+const GridLines = styled.View`
   position: absolute;
   border-color: ${PHOTO_OVERLAY_COLOURS.cropGrid};
 `;

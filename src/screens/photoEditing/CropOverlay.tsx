@@ -6,7 +6,7 @@ import { dragCrop, findCropHandle, type CropHandle } from '../../domain/imaging/
 import type { Point, Rectangle, Size } from '../../domain/imaging/types';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { CropFrame } from './CropFrame';
-import { Overlay, toPhotoPoint } from './PhotoStage';
+import { OverlayFrame, toPhotoPoint } from './PhotoStage';
 
 interface Props {
   crop: Rectangle;
@@ -21,7 +21,7 @@ interface Drag {
   startCrop: Rectangle;
 }
 
-const HANDLE_REACH = MIN_TOUCH_SIZE * 0.6;
+const HANDLE_HIT_RADIUS = MIN_TOUCH_SIZE * 0.6;
 
 export function CropOverlay({ crop, size, onChange }: Props): ReactElement {
   const liveCrop = useSharedValue(crop);
@@ -36,8 +36,8 @@ export function CropOverlay({ crop, size, onChange }: Props): ReactElement {
       'worklet';
       const startPoint = toPhotoPoint(touch, size);
       const startCrop = liveCrop.get();
-      const reach = { x: HANDLE_REACH / size.width, y: HANDLE_REACH / size.height };
-      drag.set({ handle: findCropHandle(startCrop, startPoint, reach), startPoint, startCrop });
+      const hitRadius = { x: HANDLE_HIT_RADIUS / size.width, y: HANDLE_HIT_RADIUS / size.height };
+      drag.set({ handle: findCropHandle(startCrop, startPoint, hitRadius), startPoint, startCrop });
     },
     onUpdate: (touch) => {
       'worklet';
@@ -53,14 +53,14 @@ export function CropOverlay({ crop, size, onChange }: Props): ReactElement {
 
   return (
     <GestureDetector gesture={pan}>
-      <Overlay collapsable={false}>
+      <OverlayFrame collapsable={false}>
         <CropFrame
           crop={crop}
           liveCrop={liveCrop}
           size={size}
           onNudge={(handle, offset) => onChange(dragCrop(crop, handle, offset))}
         />
-      </Overlay>
+      </OverlayFrame>
     </GestureDetector>
   );
 }

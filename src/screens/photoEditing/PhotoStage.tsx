@@ -63,7 +63,7 @@ export function PhotoStage({
 }
 
 /** The root of an overlay. Its only child has the size and position of the photo. */
-export const Overlay = styled.View`
+export const OverlayFrame = styled.View`
   padding: ${STAGE_MARGIN}px;
 `;
 

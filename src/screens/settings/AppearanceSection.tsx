@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import styled, { ThemeProvider, useTheme } from 'styled-components/native';
-import { Icon, type IconName } from '../../components/Icon';
+import type { IconName } from '../../components/Icon';
+import { IconCircle } from '../../components/IconCircle';
 import { Card, Row } from '../../components/layout';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
@@ -36,12 +37,13 @@ export function AppearanceSection(): ReactElement {
                 onPress={() => updateSettings({ themeName: name })}
                 $isSelected={name === themeName}
               >
-                <Swatch>
-                  <Icon
-                    name={name === themeName ? 'checkmark' : THEMES[name].icon}
-                    colour="onPrimary"
-                  />
-                </Swatch>
+                <IconCircle
+                  icon={name === themeName ? 'checkmark' : THEMES[name].icon}
+                  colour="onPrimary"
+                  fill="primary"
+                  diameter={38}
+                  iconSize={20}
+                />
                 <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.1}>
                   {THEMES[name].label}
                 </Text>
@@ -72,13 +74,4 @@ const Tile = styled(Touchable)<{ $isSelected: boolean }>`
     ${({ theme, $isSelected }) => ($isSelected ? theme.colours.primary : 'transparent')};
   border-radius: ${RADIUS.tile}px;
   background-color: ${getColour('surfaceMuted')};
-`;
-
-const Swatch = styled.View`
-  width: 38px;
-  height: 38px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${RADIUS.full}px;
-  background-color: ${getColour('primary')};
 `;

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { StackHeader } from '../../components/headers';
 import { Column } from '../../components/layout';
 import { Screen } from '../../components/Screen';
-import { BODY_CONTENT_STYLE } from '../../components/ScrollBody';
+import { useBodyContentStyle } from '../../components/useBodyContentStyle';
 import { useIsFirstRender } from '../../components/useIsFirstRender';
 import { reorderCategories, sortCategories } from '../../domain/categories';
 import type { Category } from '../../domain/records';
@@ -24,6 +24,7 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>): Rea
   const categories = useAppData((data) => sortCategories(data.categories));
   const { playHaptic } = useServices();
   const commit = useCommit();
+  const contentStyle = useBodyContentStyle();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   // The sortable list is slow to mount, so the first frame shows the same rows without it.
   const isFirstRender = useIsFirstRender();
@@ -61,7 +62,7 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>): Rea
       header={<StackHeader title="Categories" onBack={navigation.goBack} />}
       footer={<Button label="New category" icon="add" onPress={() => setSheet({})} />}
     >
-      <Animated.ScrollView ref={scrollRef} contentContainerStyle={BODY_CONTENT_STYLE}>
+      <Animated.ScrollView ref={scrollRef} contentContainerStyle={contentStyle}>
         {isFirstRender ? (
           <Column>{categories.slice(0, FIRST_ROW_COUNT).map(renderRow)}</Column>
         ) : (

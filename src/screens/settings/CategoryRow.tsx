@@ -12,7 +12,7 @@ import type { Category } from '../../domain/records';
 import { formatCount } from '../../domain/text';
 import { useAppData } from '../../hooks/useAppData';
 import { useCommit } from '../../hooks/useCommit';
-import { useConfirm, useDialog } from '../../hooks/useDialog';
+import { useConfirm, useShowMessage } from '../../hooks/useDialog';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { ManagedRow } from './ManagedRow';
 
@@ -34,18 +34,14 @@ export function CategoryRow({ category, isDraggable, onEdit, onMove }: Props): R
   const { id, name, icon } = category;
   const Handle = isDraggable ? Sortable.Handle : Fragment;
   const itemCount = useAppData((data) => groupItemsByCategory(data.items).get(id)?.length ?? 0);
-  const refusal = useAppData((data) => validateCategoryDeletion(data, id));
+  const deletionError = useAppData((data) => validateCategoryDeletion(data, id));
   const commit = useCommit();
   const confirm = useConfirm();
-  const showDialog = useDialog();
+  const showMessage = useShowMessage();
 
   async function handleDelete(): Promise<void> {
-    if (refusal) {
-      await showDialog({
-        title: `Can't delete “${name}”`,
-        message: refusal,
-        choices: [{ label: 'OK', variant: 'primary' }],
-      });
+    if (deletionError) {
+      showMessage(`Can't delete “${name}”`, [deletionError]);
     } else if (await confirm({ title: `Delete “${name}”?`, confirmLabel: 'Delete' })) {
       await commit((data) => deleteCategory(data, id), 'Deleted');
     }
@@ -60,7 +56,7 @@ export function CategoryRow({ category, isDraggable, onEdit, onMove }: Props): R
       leading={
         <>
           <Handle>
-            <Grip
+            <DragHandle
               accessible
               role="img"
               aria-label={`Reorder ${name}`}
@@ -70,7 +66,7 @@ export function CategoryRow({ category, isDraggable, onEdit, onMove }: Props): R
               }
             >
               <Icon name="reorder-two-outline" size={22} colour="textMuted" />
-            </Grip>
+            </DragHandle>
           </Handle>
           <CategoryIcon icon={icon} />
         </>
@@ -79,7 +75,7 @@ export function CategoryRow({ category, isDraggable, onEdit, onMove }: Props): R
   );
 }
 
-const Grip = styled.View`
+const DragHandle = styled.View`
   width: ${MIN_TOUCH_SIZE}px;
   height: ${MIN_TOUCH_SIZE}px;
   align-items: center;

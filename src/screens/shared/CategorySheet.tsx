@@ -74,6 +74,18 @@ function CategoryForm({ category, onSaved, onClose }: Props): ReactElement {
 
   return (
     <>
+      <TextField
+        label="Category name"
+        value={name}
+        error={error}
+        autoFocus={!category}
+        returnKeyType="done"
+        onChangeText={(text) => {
+          setName(text);
+          setError(null);
+        }}
+        onSubmitEditing={() => handleSave()}
+      />
       <Field label="Icon">
         <IconGrid role="radiogroup" aria-label="Icon">
           {GARMENT_ICONS.map((option) => (
@@ -93,18 +105,6 @@ function CategoryForm({ category, onSaved, onClose }: Props): ReactElement {
           {ROLE_HINTS[GARMENTS[icon].role]}
         </Text>
       </Field>
-      <TextField
-        label="Category name"
-        value={name}
-        error={error}
-        autoFocus={!category}
-        returnKeyType="done"
-        onChangeText={(text) => {
-          setName(text);
-          setError(null);
-        }}
-        onSubmitEditing={() => handleSave()}
-      />
       <Button label={category ? 'Save' : 'Add category'} onPress={handleSave} />
     </>
   );

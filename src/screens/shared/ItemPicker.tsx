@@ -1,22 +1,20 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View, type ScrollViewInstance } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
+import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ItemTile } from '../../components/items/ItemTile';
-import { Fill, Row } from '../../components/layout';
+import { Fill } from '../../components/layout';
 import { SearchBar } from '../../components/SearchBar';
 import { Text } from '../../components/Text';
 import { TileList } from '../../components/TileList';
-import { groupItemsByCategory, sortCategories } from '../../domain/categories';
-import { resolveIds } from '../../domain/collections';
 import { sortNewestFirst } from '../../domain/itemSort';
-import type { ClothingItem } from '../../domain/records';
+import type { Category, ClothingItem } from '../../domain/records';
 import { searchItems } from '../../domain/search';
 import { useAppData } from '../../hooks/useAppData';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { GUTTER } from '../../theme/tokens';
+import { CategoryPager } from './CategoryPager';
 
 interface Props {
   selectedIds: readonly string[];
@@ -26,6 +24,7 @@ interface Props {
 
 /** Fills its parent with a swipeable page for each category, or with the results of a search. */
 export function ItemPicker({ selectedIds, onToggle, onSearchFocusChange }: Props): ReactElement {
+  const navigation = useAppNavigation();
   const items = useAppData((data) => sortNewestFirst(data.items));
   const [query, setQuery] = useState<string | null>(null);
   const handleToggle = useStableCallback(onToggle);
@@ -35,36 +34,54 @@ export function ItemPicker({ selectedIds, onToggle, onSearchFocusChange }: Props
     onSearchFocusChange?.(false);
   }
 
-  function renderItems(pageItems: ClothingItem[], emptyMessage: string): ReactElement {
-    return pageItems.length === 0 ? (
-      <EmptyPage>
-        <Text colour="textMuted" isCentred>
-          {emptyMessage}
-        </Text>
-      </EmptyPage>
-    ) : (
+  function renderItems(pageItems: ClothingItem[]): ReactElement {
+    return (
       <TileList
         records={pageItems}
         layout="grid"
         bottomPadding={8}
         queryKey={query ?? ''}
         renderTile={(item) => (
-          <ItemTile item={item} isSelected={selectedIds.includes(item.id)} onPress={handleToggle} />
+          <ItemTile
+            item={item}
+            caption={null}
+            isSelected={selectedIds.includes(item.id)}
+            onPress={handleToggle}
+          />
         )}
       />
     );
   }
 
+  function renderPage(pageItems: ClothingItem[], { id, name }: Category): ReactElement {
+    return pageItems.length > 0 ? (
+      renderItems(pageItems)
+    ) : (
+      <EmptyPage>
+        <Text colour="textMuted" isCentred>
+          Nothing in this category
+        </Text>
+        <Button
+          label={`Add to ${name}`}
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate('ItemEditor', { categoryId: id })}
+        />
+      </EmptyPage>
+    );
+  }
+
   if (query === null) {
     return (
-      <CategoryPages
+      <CategoryPager
         items={items}
         selectedIds={selectedIds}
-        renderPage={(pageItems) => renderItems(pageItems, 'Nothing in this category')}
+        renderPage={renderPage}
         onSearch={() => setQuery('')}
       />
     );
   }
+  const matches = searchItems(items, query);
   return (
     <Fill>
       <SearchBar
@@ -76,107 +93,21 @@ export function ItemPicker({ selectedIds, onToggle, onSearchFocusChange }: Props
       >
         <IconButton icon="close" label="Close search" onPress={closeSearch} />
       </SearchBar>
-      {renderItems(searchItems(items, query), 'No matches')}
+      {matches.length > 0 ? (
+        renderItems(matches)
+      ) : (
+        <EmptyPage>
+          <Text colour="textMuted">No matches</Text>
+        </EmptyPage>
+      )}
     </Fill>
   );
 }
-
-interface CategoryPagesProps {
-  items: ClothingItem[];
-  selectedIds: readonly string[];
-  renderPage: (items: ClothingItem[]) => ReactElement;
-  onSearch: () => void;
-}
-
-function CategoryPages({
-  items,
-  selectedIds,
-  renderPage,
-  onSearch,
-}: CategoryPagesProps): ReactElement {
-  const categories = useAppData((data) => sortCategories(data.categories));
-  const windowWidth = useWindowDimensions().width;
-  const [measuredWidth, setMeasuredWidth] = useState(0);
-  const [pageIndex, setPageIndex] = useState(0);
-  const [hasSwiped, setHasSwiped] = useState(false);
-  const pagerRef = useRef<ScrollViewInstance>(null);
-  const chipRowRef = useRef<ScrollViewInstance>(null);
-  const chipOffsetsRef = useRef<number[]>([]);
-  const pageWidth = measuredWidth || windowWidth;
-  const itemsByCategory = groupItemsByCategory(items);
-  const selectedByCategory = groupItemsByCategory(resolveIds(items, selectedIds));
-
-  function selectPage(index: number): void {
-    if (index !== pageIndex) {
-      setPageIndex(index);
-      chipRowRef.current?.scrollTo({ x: (chipOffsetsRef.current[index] ?? 0) - pageWidth / 4 });
-    }
-  }
-
-  return (
-    <Fill onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}>
-      <ChipBar $gap={6}>
-        <Fill>
-          <ChipRow ref={chipRowRef}>
-            {categories.map((category, index) => (
-              <View
-                key={category.id}
-                onLayout={({ nativeEvent }) =>
-                  (chipOffsetsRef.current[index] = nativeEvent.layout.x)
-                }
-              >
-                <Chip
-                  role="radio"
-                  label={category.name}
-                  count={selectedByCategory.get(category.id)?.length}
-                  isSelected={index === pageIndex}
-                  onPress={() => {
-                    selectPage(index);
-                    pagerRef.current?.scrollTo({ x: index * pageWidth, animated: false });
-                  }}
-                />
-              </View>
-            ))}
-          </ChipRow>
-        </Fill>
-        <IconButton icon="search-outline" label="Search items" onPress={onSearch} />
-      </ChipBar>
-      <ScrollView
-        ref={pagerRef}
-        testID="category-pager"
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => {
-          const position = nativeEvent.contentOffset.x / pageWidth;
-          setHasSwiped(true);
-          selectPage(Math.max(0, Math.min(categories.length - 1, Math.round(position))));
-        }}
-      >
-        {categories.map((category, index) => (
-          // Only the visible page is mounted at first, and its neighbours once the pager has moved.
-          <Page key={category.id} style={{ width: pageWidth }} aria-hidden={index !== pageIndex}>
-            {Math.abs(index - pageIndex) <= Number(hasSwiped) &&
-              renderPage(itemsByCategory.get(category.id) ?? [])}
-          </Page>
-        ))}
-      </ScrollView>
-    </Fill>
-  );
-}
-
-const ChipBar = styled(Row)`
-  padding: 0 ${GUTTER}px 2px 0;
-`;
-
-const Page = styled.View`
-  height: 100%;
-`;
 
 const EmptyPage = styled.View`
   flex: 1;
+  align-items: center;
   justify-content: center;
+  gap: 12px;
   padding: ${GUTTER}px;
 `;

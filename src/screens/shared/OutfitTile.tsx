@@ -1,18 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import styled from 'styled-components/native';
 import { useShallow } from 'zustand/react/shallow';
-import { Badge } from '../../components/Badge';
 import { FavouriteMark, StatusCorner } from '../../components/items/ItemStatusIcons';
-import { Fill, Row } from '../../components/layout';
 import { Collage, MAX_THUMBNAILS } from '../../components/outfits/Collage';
 import { SelectionOutline } from '../../components/selectionMarks';
-import { Text } from '../../components/Text';
-import {
-  CardCaption,
-  getNameLineCount,
-  GridCaption,
-  TILE_FRAMES,
-} from '../../components/tileFrames';
+import { TILE_FRAMES } from '../../components/tileFrames';
 import { findById, resolveIds } from '../../domain/collections';
 import { isAvailable } from '../../domain/items';
 import { getOutfitBackground, isIncomplete } from '../../domain/outfits';
@@ -20,6 +11,7 @@ import type { ClothingItem, Layout, Outfit } from '../../domain/records';
 import { formatCount, joinParts } from '../../domain/text';
 import { indexWearDatesByOutfit } from '../../domain/wearHistory';
 import { useAppData } from '../../hooks/useAppData';
+import { OutfitCaption } from './OutfitCaption';
 
 interface Props {
   outfit: Outfit;
@@ -28,14 +20,6 @@ interface Props {
   isSelected?: boolean;
   /** Pass a stable callback: the tile is memoised. */
   onPress: (outfitId: string) => void;
-}
-
-interface CaptionProps {
-  outfit: Outfit;
-  layout: Layout;
-  summary: string;
-  incompleteLabel: string | false;
-  occasionName: string | undefined;
 }
 
 const ROW_COLLAGE_SIZE = 60;
@@ -82,7 +66,13 @@ export const OutfitTile = memo(function OutfitTile({
       style={{ flexDirection: layout === 'rows' ? 'row-reverse' : 'column-reverse' }}
       onPress={() => onPress(outfit.id)}
     >
-      <Caption {...{ outfit, layout, summary, incompleteLabel, occasionName }} />
+      <OutfitCaption
+        outfit={outfit}
+        layout={layout}
+        summary={summary}
+        incompleteLabel={incompleteLabel}
+        occasionName={occasionName}
+      />
       <Collage
         items={items}
         background={getOutfitBackground(outfit)}
@@ -98,61 +88,3 @@ export const OutfitTile = memo(function OutfitTile({
     </Frame>
   );
 });
-
-function Caption({
-  outfit,
-  layout,
-  summary,
-  incompleteLabel,
-  occasionName,
-}: CaptionProps): ReactElement {
-  if (layout === 'grid') {
-    return (
-      <GridCaption>
-        <Text variant="label" numberOfLines={getNameLineCount()}>
-          {outfit.name}
-        </Text>
-        <Text
-          variant="caption"
-          colour={incompleteLabel ? 'warning' : 'textMuted'}
-          numberOfLines={1}
-        >
-          {joinParts([incompleteLabel, occasionName], ' · ') || ' '}
-        </Text>
-      </GridCaption>
-    );
-  }
-  const isCard = layout === 'cards';
-  const Container = isCard ? CardCaption : RowCaption;
-  return (
-    <Container>
-      <Fill>
-        <Text
-          variant={isCard ? 'section' : 'bodyStrong'}
-          numberOfLines={isCard ? 2 : getNameLineCount()}
-        >
-          {outfit.name}
-        </Text>
-        {isCard && (
-          <Text variant="detail" colour="textMuted">
-            {summary}
-          </Text>
-        )}
-      </Fill>
-      {outfit.isFavourite && <FavouriteMark />}
-      <Badges>
-        {incompleteLabel && <Badge label={incompleteLabel} colour="warning" />}
-        {occasionName && <Badge label={occasionName} />}
-      </Badges>
-    </Container>
-  );
-}
-
-const RowCaption = styled(Row)`
-  flex: 1;
-`;
-
-const Badges = styled.View`
-  align-items: flex-end;
-  max-width: 50%;
-`;

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { Chip } from '../../components/Chip';
-import { Row } from '../../components/layout';
-import { WEATHER_LABELS } from '../../domain/weather';
+import { ChipGroup } from '../../components/ChipGroup';
 import { WEATHERS, type Weather } from '../../domain/records';
+import { WEATHER_LABELS } from '../../domain/weather';
 
 interface Props {
   value: Weather;
@@ -11,17 +10,6 @@ interface Props {
 }
 
 export function WeatherChips({ value, onChange, options = WEATHERS }: Props): ReactElement {
-  return (
-    <Row role="radiogroup" aria-label="Weather" $wraps>
-      {options.map((weather) => (
-        <Chip
-          key={weather}
-          role="radio"
-          label={WEATHER_LABELS[weather]}
-          isSelected={weather === value}
-          onPress={() => onChange(weather)}
-        />
-      ))}
-    </Row>
-  );
+  const chips = options.map((weather) => ({ value: weather, label: WEATHER_LABELS[weather] }));
+  return <ChipGroup label="Weather" options={chips} value={value} onChange={onChange} />;
 }

@@ -4,13 +4,13 @@ import { IconButton } from '../../components/IconButton';
 import { Card, Fill, Row } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import { useIsFirstRender } from '../../components/useIsFirstRender';
 import { findLoggedEntry } from '../../domain/calendar/wearToday';
 import type { Idea } from '../../domain/ideas/suggestions';
 import { useAppData } from '../../hooks/useAppData';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsFirstRender } from '../../components/useIsFirstRender';
 import { useServices } from '../../hooks/useServices';
 import { useLogWear } from '../calendar/useLogWear';
 import { IdeaTiles } from './IdeaTiles';
@@ -42,7 +42,7 @@ export function IdeaCard({ title, idea, session, anchorId }: Props): ReactElemen
   );
   const onlyIdeaNote = itemIds.every((id) => lockedIds.includes(id))
     ? 'Unlock a piece to see something else.'
-    : 'There’s no other outfit for these choices yet.';
+    : "There's no other outfit for these choices yet.";
   const note = session.isOnlyIdea ? onlyIdeaNote : idea.footwearNote;
 
   return (
@@ -58,7 +58,7 @@ export function IdeaCard({ title, idea, session, anchorId }: Props): ReactElemen
         </Fill>
         <IconButton
           icon="thumbs-down-outline"
-          label="Don’t pair these"
+          label="Don't pair these"
           colour="textMuted"
           isPlain
           onPress={() => {

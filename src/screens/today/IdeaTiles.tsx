@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import styled, { useTheme } from 'styled-components/native';
-import { Icon } from '../../components/Icon';
+import styled from 'styled-components/native';
+import { IconCircle } from '../../components/IconCircle';
 import { ItemThumbnail } from '../../components/items/ItemThumbnail';
 import { Column } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import type { ClothingItem } from '../../domain/records';
-import { getColour, MIN_TOUCH_SIZE, RADIUS, type ColourToken } from '../../theme/tokens';
+import { getColour, MIN_TOUCH_SIZE, RADIUS } from '../../theme/tokens';
 
 interface Props {
   items: ClothingItem[];
@@ -16,18 +16,6 @@ interface Props {
   onToggleLock: (itemId: string) => void;
 }
 
-/** A tile is light in both schemes, so a locked mark is dark in both. */
-const LOCK_COLOURS = {
-  light: {
-    locked: { fill: 'primary', icon: 'onPrimary' },
-    unlocked: { fill: 'surface', icon: 'textMuted' },
-  },
-  dark: {
-    locked: { fill: 'surface', icon: 'primary' },
-    unlocked: { fill: 'textPrimary', icon: 'outline' },
-  },
-} as const;
-
 /** Three items are one large tile and two small ones; other counts fill one or two rows. */
 export function IdeaTiles({
   items,
@@ -36,25 +24,18 @@ export function IdeaTiles({
   onPressItem,
   onToggleLock,
 }: Props): ReactElement {
-  const { scheme } = useTheme();
-
   function renderTile(item: ClothingItem): ReactElement {
     const isLocked = lockedIds.includes(item.id);
-    const lockColours = LOCK_COLOURS[scheme][isLocked ? 'locked' : 'unlocked'];
     const isAnchor = item.id === anchorId;
     const picture = (
       <Picture>
         <ItemThumbnail item={item} isFullSize />
       </Picture>
     );
-    const lockMark = (
-      <Mark $fill={lockColours.fill}>
-        <Icon
-          name={isLocked ? 'lock-closed' : 'lock-open-outline'}
-          size={14}
-          colour={lockColours.icon}
-        />
-      </Mark>
+    const lockMark = isLocked ? (
+      <IconCircle icon="lock-closed" colour="onPhotoMark" fill="photoMark" diameter={28} />
+    ) : (
+      <IconCircle icon="lock-open-outline" colour="photoMark" fill="onPhotoMark" diameter={28} />
     );
     if (isAnchor) {
       return (
@@ -149,13 +130,4 @@ const LockTarget = styled(Touchable)`
 
 const AnchorCorner = styled.View`
   ${CORNER_STYLE}
-`;
-
-const Mark = styled.View<{ $fill: ColourToken }>`
-  width: 28px;
-  height: 28px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${RADIUS.full}px;
-  background-color: ${({ theme, $fill }) => theme.colours[$fill]};
 `;

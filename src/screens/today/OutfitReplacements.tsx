@@ -28,14 +28,14 @@ export function OutfitReplacements({ outfit }: { outfit: Outfit }): ReactElement
 
   const selectCandidate = useExclusiveAction((replacedId: string | null, itemId: string) => {
     const { id: outfitId, itemIds, placements } = outfit;
-    const undo = (): void =>
+    const undoReplacement = (): void =>
       void commit((data, context) =>
         updateOutfit(data, outfitId, { itemIds, placements }, context),
       );
     return commit(
       (data, context) => applyReplacement(data, { outfitId, replacedId, itemId }, context),
       'Saved',
-      { label: 'Undo', onPress: undo },
+      { label: 'Undo', onPress: undoReplacement },
     );
   });
 
@@ -74,7 +74,7 @@ function describeReplacement({ replacedItem, role, candidates }: Replacement): s
       ? `It needs ${ROLE_NOUNS[role]}. Tap one to add it.`
       : `It needs ${ROLE_NOUNS[role]}, and nothing in your wardrobe goes with it yet.`;
   }
-  const status = replacedItem.archive ? 'It’s archived' : 'It’s in the laundry';
+  const status = replacedItem.archive ? "It's archived" : "It's in the laundry";
   return hasCandidates
     ? `${status}. Tap another piece to take its place.`
     : `${status}, and nothing else in your wardrobe can take its place.`;

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Text } from '../../components/Text';
+import { listPairs } from '../../domain/collections';
 import { addPairingRule, deletePairingRule } from '../../domain/ideas/pairingRules';
-import { listPairs } from '../../domain/ideas/reasons';
+import {} from '../../domain/ideas/reasons';
 import type { ClothingItem } from '../../domain/records';
 import { useCommit } from '../../hooks/useCommit';
 import { useServices } from '../../hooks/useServices';
@@ -25,15 +26,15 @@ export function PairSheet({ items, onClose }: Props): ReactElement {
     onClose();
     void commit(
       (data, context) => addPairingRule(data, { id, itemIds: [first.id, second.id] }, context),
-      'Those two won’t be paired again',
+      "Those two won't be paired again",
       { label: 'Undo', onPress: () => void commit((data) => deletePairingRule(data, id)) },
     );
   }
 
   return (
-    <Sheet title="Don’t pair these" onClose={onClose}>
+    <Sheet title="Don't pair these" onClose={onClose}>
       <Text colour="textMuted">
-        Which two don’t go together? You can change your mind in Settings, under Pairing rules.
+        {"Which two don't go together? You can change your mind in Settings, under Pairing rules."}
       </Text>
       <View>
         {listPairs(items).map((pair) => (

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { StackHeader } from '../../components/headers';
-import { Card, Fill, Row } from '../../components/layout';
 import { IconButton } from '../../components/IconButton';
+import { Card, Fill, Row } from '../../components/layout';
 import { Screen } from '../../components/Screen';
-import { BODY_CONTENT_STYLE } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
 import { resolveIds } from '../../domain/collections';
 import { addPairingRule, deletePairingRule } from '../../domain/ideas/pairingRules';
@@ -23,13 +22,12 @@ export function PairingRulesScreen({ navigation }: ScreenProps<'PairingRules'>):
         <EmptyState
           icon="thumbs-down-outline"
           title="No pairing rules"
-          message="When two pieces in an idea don’t go together, tap the thumb and choose them. Cedar won’t suggest them together again."
+          message="When two pieces in an idea don't go together, tap the thumb and choose them. Cedar won't suggest them together again."
         />
       ) : (
-        <FlatList
+        <CardList
           data={[...rules].reverse()}
           renderItem={({ item: rule }) => <RuleCard rule={rule} />}
-          contentContainerStyle={[BODY_CONTENT_STYLE, { gap: 10 }]}
           ListHeaderComponent={
             <Text colour="textMuted">Ideas and “Pack for me” never put these together.</Text>
           }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { GridCaption } from '../../components/GridCaption';
 import { Collage, MAX_THUMBNAILS } from '../../components/outfits/Collage';
 import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
-import { GridCaption, TILE_FRAMES } from '../../components/tileFrames';
+import { TILE_FRAMES } from '../../components/tileFrames';
 import { TileStrip } from '../../components/TileStrip';
 import { findById, resolveIds } from '../../domain/collections';
 import { formatDaysAgo } from '../../domain/formatters';
@@ -50,14 +50,7 @@ function WearTile({ entry, today }: { entry: WearEntry; today: string }): ReactE
       style={{ flexDirection: 'column-reverse' }}
       onPress={() => navigation.navigate('WearEditor', { date: entry.date, entryId: entry.id })}
     >
-      <GridCaption>
-        <Text variant="label" numberOfLines={1}>
-          {dateLabel}
-        </Text>
-        <Text variant="caption" colour="textMuted" numberOfLines={1}>
-          {name}
-        </Text>
-      </GridCaption>
+      <GridCaption title={dateLabel} detail={name} />
       <Collage items={items} background={outfit && getOutfitBackground(outfit)} />
     </Frame>
   );

@@ -5,11 +5,10 @@ import { StackHeader } from '../../components/headers';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { findById } from '../../domain/collections';
-import { listSuitableWeathers } from '../../domain/weather';
-import { updateItems } from '../../domain/items';
 import type { ClothingItem } from '../../domain/records';
+import { listSuitableWeathers } from '../../domain/weather';
 import { useAppData } from '../../hooks/useAppData';
-import { useCommit } from '../../hooks/useCommit';
+import { useUpdateItems } from '../../hooks/useUpdateItems';
 import type { ScreenProps } from '../../navigation/routes';
 import { DeletedRecordScreen } from '../shared/DeletedRecordScreen';
 import { IdeaPanel } from './IdeaPanel';
@@ -27,7 +26,7 @@ export function StyleItemScreen({ navigation, route }: ScreenProps<'StyleItem'>)
 }
 
 function StyleItemBody({ item }: { item: ClothingItem }): ReactElement {
-  const commit = useCommit();
+  const updateItems = useUpdateItems();
   const [chosenWeather, setChosenWeather] = useState(useAppData((data) => data.settings.weather));
   const weatherOptions = listSuitableWeathers(item);
 
@@ -49,11 +48,7 @@ function StyleItemBody({ item }: { item: ClothingItem }): ReactElement {
       >
         <Button
           label="Mark as clean"
-          onPress={() =>
-            void commit((data, context) =>
-              updateItems(data, [item.id], () => ({ isInLaundry: false }), context),
-            )
-          }
+          onPress={() => void updateItems([item.id], { isInLaundry: false })}
         />
       </EmptyState>
     );

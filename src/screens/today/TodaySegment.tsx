@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { Deferred } from '../../components/Deferred';
 import { ScrollBody } from '../../components/ScrollBody';
 import { listEntriesOn } from '../../domain/wearHistory';
 import { useAppData } from '../../hooks/useAppData';
 import { useUpdateSettings } from '../../hooks/useCommit';
-import { useIsFirstRender } from '../../components/useIsFirstRender';
 import { useToday } from '../../hooks/useToday';
 import { WearEntryCard } from '../calendar/WearEntryCard';
 import { IdeaPanel } from './IdeaPanel';
@@ -14,7 +14,6 @@ export function TodaySegment(): ReactElement {
   const wears = useAppData((data) => data.wears);
   const weather = useAppData((data) => data.settings.weather);
   const updateSettings = useUpdateSettings();
-  const isFirstRender = useIsFirstRender();
   return (
     <ScrollBody>
       {listEntriesOn(wears, today).map((entry) => (
@@ -25,7 +24,9 @@ export function TodaySegment(): ReactElement {
         weather={weather}
         onWeatherChange={(nextWeather) => updateSettings({ weather: nextWeather })}
       />
-      {!isFirstRender && <RecentWears today={today} />}
+      <Deferred>
+        <RecentWears today={today} />
+      </Deferred>
     </ScrollBody>
   );
 }

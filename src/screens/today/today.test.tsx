@@ -39,6 +39,13 @@ describe('Today', () => {
     await openToday();
 
     expect(screen.getByRole('radio', { name: 'Cold' })).toBeChecked();
+  });
+
+  it('adds outerwear when Cold is chosen', async () => {
+    const { press } = await renderToday({ items: [tee, jeans, coat] });
+
+    await press('Cold', 'radio');
+
     expect(listPieceNames()).toEqual(['Tee', 'Coat', 'Jeans']);
   });
 
@@ -82,12 +89,12 @@ describe('Today', () => {
     expect(listPieceNames()).toEqual([otherTopName, bottomName]);
   });
 
-  it('logs the idea as worn and shows the wear', async () => {
+  it('logs the idea as worn', async () => {
     const { press, readStored } = await renderToday({ items: [tee, jeans] });
 
     await press('Wear this');
 
-    expect(await screen.findByTestId('wear-entry')).toBeOnTheScreen();
+    await screen.findByTestId('wear-entry');
     expect(readStored('wears')).toMatchObject([
       { date: TODAY, status: 'worn', itemIds: ['Tee', 'Jeans'] },
     ]);
@@ -110,10 +117,10 @@ describe('Today', () => {
     ]);
   });
 
-  it('obeys "Don’t pair these" after a relaunch', async () => {
+  it('obeys "Don\'t pair these" after a relaunch', async () => {
     const { press, relaunch, openToday } = await renderToday({ items: [tee, jeans, skirt] });
     const [, bottomName] = listPieceNames();
-    await press('Don’t pair these');
+    await press("Don't pair these");
     await press(`Tee and ${bottomName}`);
 
     await relaunch();
@@ -160,14 +167,22 @@ describe('Today', () => {
 });
 
 describe('Style this', () => {
-  it('starts with the item locked, in weather that suits it', async () => {
+  async function styleCoat() {
     const { press } = await renderApp({ data: buildData({ items: [tee, jeans, coat] }) });
     await press('Coat');
-
     await press('Style this');
+  }
+
+  it('starts with the item locked', async () => {
+    await styleCoat();
 
     expect(await screen.findByLabelText('Coat, locked')).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: 'Cold' })).toBeChecked();
+  });
+
+  it('starts in weather that suits the item', async () => {
+    await styleCoat();
+
+    expect(await screen.findByRole('radio', { name: 'Cold' })).toBeChecked();
   });
 });
 

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { hasSameIds } from '../../domain/calendar/selection';
-import { findById, toggleValue } from '../../domain/collections';
+import {} from '../../domain/calendar/selection';
+import { findById, hasSameIds, toggleValue } from '../../domain/collections';
 import { suggestIdea, type IdeaRequest, type Suggestion } from '../../domain/ideas/suggestions';
 import type { Weather } from '../../domain/records';
 import { useAppData } from '../../hooks/useAppData';

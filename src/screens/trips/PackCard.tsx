@@ -8,7 +8,7 @@ import type { AppData } from '../../domain/appData';
 import { suggestIdea } from '../../domain/ideas/suggestions';
 import type { Trip } from '../../domain/records';
 import { formatCount } from '../../domain/text';
-import { countOpenDays, packTrip } from '../../domain/trips/packing';
+import { countEmptyDays, packTrip } from '../../domain/trips/packing';
 import type { PackingStyle } from '../../domain/trips/packingSearch';
 import { useAppData } from '../../hooks/useAppData';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
@@ -26,7 +26,7 @@ const STYLE_DESCRIPTIONS: Record<PackingStyle, string> = {
   varied: 'with a fresh top each day where it can, and a few bottoms',
 };
 
-function explainOpenDays(data: AppData, { weather }: Trip, today: string): string {
+function explainEmptyDays(data: AppData, { weather }: Trip, today: string): string {
   const { shortage } = suggestIdea(data, { today, weather, occasionId: null });
   return shortage
     ? `${shortage.title}. ${shortage.message}`
@@ -42,20 +42,20 @@ export function PackCard({ trip }: { trip: Trip }): ReactElement | null {
   const [style, setStyle] = useState<PackingStyle>('fewest');
   const [failure, setFailure] = useState<{ data: AppData; message: string } | null>(null);
   const isFailureCurrent = useAppData((data) => data === failure?.data);
-  const openDayCount = countOpenDays(wears, trip, today);
+  const emptyDayCount = countEmptyDays(wears, trip, today);
 
-  const pack = useExclusiveAction(async () => {
+  const handlePack = useExclusiveAction(async () => {
     const isSaved = await commit(
       (data, context) => packTrip(data, trip.id, style, context),
       'Outfits planned',
     );
     const { data } = store.getState();
-    if (isSaved && countOpenDays(data.wears, trip, today) > 0) {
-      setFailure({ data, message: explainOpenDays(data, trip, today) });
+    if (isSaved && countEmptyDays(data.wears, trip, today) > 0) {
+      setFailure({ data, message: explainEmptyDays(data, trip, today) });
     }
   });
 
-  if (openDayCount === 0) {
+  if (emptyDayCount === 0) {
     return null;
   }
   return (
@@ -67,12 +67,12 @@ export function PackCard({ trip }: { trip: Trip }): ReactElement | null {
         onChange={setStyle}
       />
       <Text colour="textMuted">
-        Cedar fills the {formatCount(openDayCount, 'empty day')} {STYLE_DESCRIPTIONS[style]}.
+        Cedar fills the {formatCount(emptyDayCount, 'empty day')} {STYLE_DESCRIPTIONS[style]}.
       </Text>
       {failure && isFailureCurrent && (
         <Notice icon="alert-circle-outline" colour="warning" message={failure.message} />
       )}
-      <Button label="Pack for me" icon="sparkles-outline" onPress={pack} />
+      <Button label="Pack for me" icon="sparkles-outline" onPress={handlePack} />
     </Card>
   );
 }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
 import { ItemThumbnail } from '../../components/items/ItemThumbnail';
+import { PlaceholderSquare } from '../../components/items/PlaceholderSquare';
 import { Fill, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import type { ClothingItem } from '../../domain/records';
-import { getColour, RADIUS } from '../../theme/tokens';
 
 const CELL_COUNT = 4;
 
@@ -23,23 +22,14 @@ export function ThumbnailRow({ items }: { items: ClothingItem[] }): ReactElement
         <Fill key={index}>
           {index < shownCount && <ItemThumbnail item={items[index]} />}
           {index === shownCount && hiddenCount && (
-            <HiddenCount>
+            <PlaceholderSquare>
               <Text variant="section" colour="textMuted" maxFontSizeMultiplier={1.3}>
                 {hiddenCount}
               </Text>
-            </HiddenCount>
+            </PlaceholderSquare>
           )}
         </Fill>
       ))}
     </Row>
   );
 }
-
-const HiddenCount = styled.View`
-  width: 100%;
-  aspect-ratio: 1;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${RADIUS.tile}px;
-  background-color: ${getColour('surfaceMuted')};
-`;

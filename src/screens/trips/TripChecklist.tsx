@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Chip } from '../../components/Chip';
-import { Card, Row } from '../../components/layout';
+import { ChipGroup } from '../../components/ChipGroup';
+import { Card } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { RowGroup } from '../../components/RowGroup';
@@ -29,6 +29,8 @@ const GROUPING_OPTIONS = [
   { value: 'location', label: 'By location' },
 ] as const;
 
+const CONTENT_STYLE = { gap: 12 };
+
 export function TripChecklist({ trip }: { trip: Trip }): ReactElement {
   const data = useAppData((appData) => appData);
   const edit = useChecklistEdit(trip.id);
@@ -41,7 +43,7 @@ export function TripChecklist({ trip }: { trip: Trip }): ReactElement {
     .filter((item) => item.isInLaundry && !item.archive).length;
 
   return (
-    <ScrollBody contentContainerStyle={{ paddingTop: 8 }}>
+    <ScrollBody contentContainerStyle={CONTENT_STYLE}>
       {progress.totalCount === 0 ? (
         <Notice
           icon="briefcase-outline"
@@ -63,17 +65,12 @@ export function TripChecklist({ trip }: { trip: Trip }): ReactElement {
         </Card>
       )}
       {groups.length > 0 && (
-        <Row role="radiogroup" aria-label="Grouping" $wraps style={{ marginVertical: -6 }}>
-          {GROUPING_OPTIONS.map(({ value, label }) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={label}
-              isSelected={value === grouping}
-              onPress={() => setGrouping(value)}
-            />
-          ))}
-        </Row>
+        <ChipGroup
+          label="Grouping"
+          options={GROUPING_OPTIONS}
+          value={grouping}
+          onChange={setGrouping}
+        />
       )}
       {groups.map(({ key, title, items }) => (
         <Section key={key} title={title}>

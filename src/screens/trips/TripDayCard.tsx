@@ -5,7 +5,7 @@ import { Card, Column, Fill, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { findById, resolveIds } from '../../domain/collections';
-import { getUnavailableLabel, isAvailable } from '../../domain/items';
+import { describeUnavailableItems } from '../../domain/items';
 import type { WearEntry } from '../../domain/records';
 import { joinParts } from '../../domain/text';
 import { useAppData } from '../../hooks/useAppData';
@@ -30,13 +30,10 @@ export function TripDayCard({ tripId, date, dayNumber, entry }: Props): ReactEle
     entry?.itemIds ?? [],
   );
   const outfitName = useAppData((data) => findById(data.outfits, entry?.outfitId)?.name);
-  const unavailableItems = items.filter((item) => !isAvailable(item));
   const dateLabel = formatDate(date, 'weekdayShort');
   const details = joinParts([`Day ${dayNumber}`, entry ? outfitName : 'No outfit yet'], ' · ');
   const isWorn = entry?.status === 'worn';
-  const warning = unavailableItems
-    .map((item) => `${item.name}: ${getUnavailableLabel(item)?.toLowerCase()}`)
-    .join(' · ');
+  const warning = describeUnavailableItems(items).join(' · ');
   return (
     <Touchable
       aria-label={joinParts([

@@ -1,22 +1,19 @@
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
 import { Badge } from '../../components/Badge';
+import { CardList } from '../../components/CardList';
 import type { IconName } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
-import { BODY_CONTENT_STYLE } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
 import { resolveIds } from '../../domain/collections';
-import { WEATHER_LABELS } from '../../domain/weather';
 import type { Trip, Weather } from '../../domain/records';
 import { formatTripSummary } from '../../domain/trips/checklist';
 import { listTripDays } from '../../domain/trips/trips';
+import { WEATHER_LABELS } from '../../domain/weather';
 import { useAppData } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatTripDates } from './formatTripDates';
 import { PackCard } from './PackCard';
 import { TripDayCard } from './TripDayCard';
-
-const CONTENT_STYLE = [BODY_CONTENT_STYLE, { gap: 10, paddingTop: 8 }];
 
 const WEATHER_ICONS: Record<Weather, IconName> = {
   cold: 'snow-outline',
@@ -35,16 +32,15 @@ export function TripDays({ trip }: { trip: Trip }): ReactElement {
     })),
   );
   return (
-    <FlatList
+    <CardList
       data={rows}
       initialNumToRender={4}
       keyExtractor={({ date, entry }) => entry?.id ?? date}
-      contentContainerStyle={CONTENT_STYLE}
       renderItem={({ item: row }) => <TripDayCard tripId={trip.id} {...row} />}
       ListHeaderComponent={
         <Column $gap={10}>
           <Column $gap={4}>
-            <Text variant="title" role="heading">
+            <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
               {trip.name}
             </Text>
             <Text colour="textMuted">{formatTripDates(formatters, trip)}</Text>

@@ -1,13 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import styled from 'styled-components/native';
 import { StackHeader } from '../../components/headers';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentBar } from '../../components/SegmentBar';
 import { findById } from '../../domain/collections';
 import { useAppData } from '../../hooks/useAppData';
 import type { ScreenProps } from '../../navigation/routes';
-import { GUTTER, MAX_CONTENT_WIDTH } from '../../theme/tokens';
 import { DeletedRecordScreen } from '../shared/DeletedRecordScreen';
 import { TripChecklist } from './TripChecklist';
 import { TripDays } from './TripDays';
@@ -42,17 +40,8 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
         </StackHeader>
       }
     >
-      <ViewSwitch>
-        <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
-      </ViewSwitch>
+      <SegmentBar isCentred label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
       {view === 'days' ? <TripDays trip={trip} /> : <TripChecklist trip={trip} />}
     </Screen>
   );
 }
-
-const ViewSwitch = styled.View`
-  align-self: center;
-  width: 100%;
-  max-width: ${MAX_CONTENT_WIDTH}px;
-  padding: 0 ${GUTTER}px 8px;
-`;

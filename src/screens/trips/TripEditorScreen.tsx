@@ -63,14 +63,14 @@ export function TripEditorScreen({ navigation, route }: ScreenProps<'TripEditor'
       droppedCount === 0 ||
       confirm({
         title: 'Shorten this trip?',
-        message: `${formatCount(droppedCount, 'planned outfit')} won’t fit the new dates and will be removed.`,
+        message: `${formatCount(droppedCount, 'planned outfit')} won't fit the new dates and will be removed.`,
         confirmLabel: 'Shorten trip',
         cancelLabel: 'Keep editing',
       })
     );
   }
 
-  const save = useExclusiveAction(async () => {
+  const handleSave = useExclusiveAction(async () => {
     setHasSubmitted(true);
     if (nameError || dateError) {
       scrollRef.current?.scrollTo({ y: 0 });
@@ -92,7 +92,7 @@ export function TripEditorScreen({ navigation, route }: ScreenProps<'TripEditor'
         <EditorHeader
           title={trip ? 'Edit trip' : 'New trip'}
           onCancel={navigation.goBack}
-          onSave={save}
+          onSave={handleSave}
         />
       }
     >

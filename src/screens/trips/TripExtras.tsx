@@ -68,7 +68,7 @@ function ExtraForm({ trip }: { trip: Trip }): ReactElement {
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
 
-  const submit = useExclusiveAction(async () => {
+  const handleSubmit = useExclusiveAction(async () => {
     const message = validateExtra(trip, text);
     setError(message);
     if (message === null && (await edit(addExtra(generateId(), text), `Added ${text.trim()}`))) {
@@ -89,9 +89,9 @@ function ExtraForm({ trip }: { trip: Trip }): ReactElement {
           setText(nextText);
           setError(null);
         }}
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => handleSubmit()}
       />
-      <Button label="Add" onPress={submit} />
+      <Button label="Add" onPress={handleSubmit} />
     </Column>
   );
 }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
 import { Button } from '../../components/Button';
+import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
 import { Fill } from '../../components/layout';
-import { BODY_CONTENT_STYLE } from '../../components/ScrollBody';
 import { Section } from '../../components/Section';
 import { partitionTrips } from '../../domain/trips/trips';
 import { useAppData } from '../../hooks/useAppData';
@@ -13,7 +12,7 @@ import { useToday } from '../../hooks/useToday';
 import { FLOATING_BUTTON_CLEARANCE } from '../../theme/tokens';
 import { TripCard } from './TripCard';
 
-const CONTENT_STYLE = [BODY_CONTENT_STYLE, { gap: 12, paddingBottom: FLOATING_BUTTON_CLEARANCE }];
+const CONTENT_STYLE = { paddingBottom: FLOATING_BUTTON_CLEARANCE };
 
 export function TripsSegment(): ReactElement {
   const navigation = useAppNavigation();
@@ -35,7 +34,7 @@ export function TripsSegment(): ReactElement {
   }
   return (
     <Fill>
-      <FlatList
+      <CardList
         data={[...upcoming, ...past]}
         initialNumToRender={4}
         contentContainerStyle={CONTENT_STYLE}

@@ -1,3 +1,4 @@
+import { getYear } from '../../domain/calendar/months';
 import type { DateRange } from '../../domain/dates';
 import type { Formatters } from '../../domain/formatters';
 
@@ -9,6 +10,6 @@ export function formatTripDates(
   if (startDate === endDate) {
     return formatDate(startDate);
   }
-  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  const isSameYear = getYear(startDate) === getYear(endDate);
   return `${formatDate(startDate, isSameYear ? 'dayMonth' : 'full')} – ${formatDate(endDate)}`;
 }

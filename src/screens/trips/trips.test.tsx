@@ -47,14 +47,24 @@ describe('the editor', () => {
     expect(await screen.findByText('7 days, 0 items')).toBeOnTheScreen();
   });
 
-  it('refuses a blank name and more than 60 days', async () => {
-    const { press, chooseDate, readStored } = await renderTrips();
+  it('refuses a blank name', async () => {
+    const { press, readStored } = await renderTrips();
     await press('Plan a trip');
-    await chooseDate('Last day', '2027-03-12');
 
     await press('Save');
 
     expect(screen.getByText('Name is required')).toBeOnTheScreen();
+    expect(readStored('trips')).toEqual([]);
+  });
+
+  it('refuses more than 60 days', async () => {
+    const { press, fill, chooseDate, readStored } = await renderTrips();
+    await press('Plan a trip');
+    await fill('Name', 'Oslo');
+    await chooseDate('Last day', '2027-03-12');
+
+    await press('Save');
+
     expect(screen.getByText('A trip can last up to 60 days (now 61)')).toBeOnTheScreen();
     expect(readStored('trips')).toEqual([]);
   });
@@ -98,7 +108,7 @@ describe('the editor', () => {
 
     await press('Save');
 
-    expect(await screen.findByText(/^1 planned outfit won’t fit/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^1 planned outfit won't fit/)).toBeOnTheScreen();
     expect(readStored('wears')).toHaveLength(1);
   });
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { ColourDot } from '../../components/ColourDot';
 import { Field } from '../../components/Field';
 import { Fill, Row } from '../../components/layout';
@@ -17,6 +18,8 @@ interface Props {
   query: WardrobeQuery;
   onClose: () => void;
 }
+
+const SORT_OPTIONS = ITEM_SORTS.map((value) => ({ value, label: ITEM_SORT_LABELS[value] }));
 
 export function FilterSheet({ query, onClose }: Props): ReactElement {
   const { filters, setFilters, results } = query;
@@ -42,17 +45,12 @@ export function FilterSheet({ query, onClose }: Props): ReactElement {
       }
     >
       <Field label="Sort by">
-        <Row $wraps>
-          {ITEM_SORTS.map((option) => (
-            <Chip
-              key={option}
-              role="radio"
-              label={ITEM_SORT_LABELS[option]}
-              isSelected={option === sort}
-              onPress={() => updateSettings({ itemSort: option })}
-            />
-          ))}
-        </Row>
+        <ChipGroup
+          label="Sort order"
+          options={SORT_OPTIONS}
+          value={sort}
+          onChange={(itemSort) => updateSettings({ itemSort })}
+        />
       </Field>
       {groups.map(({ title, options }) => (
         <Field key={title} label={title}>

@@ -13,7 +13,7 @@ import { useStableCallback } from '../../hooks/useStableCallback';
 import { BackupReminder } from '../backup/BackupReminder';
 import { ActiveFilters } from './ActiveFilters';
 import { BulkActionBar } from './BulkActionBar';
-import { CategoryChips } from './CategoryChips';
+import { CategoryFilterChips } from './CategoryFilterChips';
 import { FilterSheet } from './FilterSheet';
 import { LaundryBar } from './LaundryBar';
 import { useBulkSelection } from './useBulkSelection';
@@ -76,7 +76,7 @@ export function WardrobeScreen(): ReactElement {
           onPress={() => setIsFilterSheetOpen(true)}
         />
       </SearchBar>
-      <CategoryChips categoryId={query.categoryId} onSelect={selectCategory} />
+      <CategoryFilterChips categoryId={query.categoryId} onSelect={selectCategory} />
       <ActiveFilters query={query} />
       {query.results.length === 0 ? (
         <WardrobeEmptyState query={query} />

@@ -2,7 +2,7 @@ import type { LabColour, LabImage } from './lab';
 import { forEachRow, type Task } from './task';
 
 /** An image reduced to its distinct quantised colours, so that colour models run once for each. */
-export interface Palette {
+export interface QuantisedImage {
   colours: LabColour[];
   /** The index into `colours` of each pixel. */
   indexByPixel: Uint16Array;
@@ -15,7 +15,7 @@ const CHROMA_OFFSET = 128;
 const CHROMA_BIN_COUNT = Math.ceil((2 * CHROMA_OFFSET) / CHROMA_STEP) + 1;
 const LIGHTNESS_BIN_COUNT = 100 / LIGHTNESS_STEP + 1;
 
-export function* buildPalette(image: LabImage): Task<Palette> {
+export function* quantiseImage(image: LabImage): Task<QuantisedImage> {
   const { width, l, a, b } = image;
   const indexByBin = new Int32Array(LIGHTNESS_BIN_COUNT * CHROMA_BIN_COUNT ** 2).fill(-1);
   const indexByPixel = new Uint16Array(l.length);

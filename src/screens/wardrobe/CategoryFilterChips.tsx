@@ -10,7 +10,7 @@ interface Props {
   onSelect: (categoryId: string | null) => void;
 }
 
-export const CategoryChips = memo(function CategoryChips({
+export const CategoryFilterChips = memo(function CategoryChips({
   categoryId,
   onSelect,
 }: Props): ReactElement {

@@ -1,10 +1,10 @@
 import { getItemIcon, getItemRole } from '../../domain/categories';
-import type { Piece } from '../../domain/flatLay/geometry';
+import type { LayoutPiece } from '../../domain/flatLay/geometry';
 import { getDisplayedPhoto, isSilhouette } from '../../domain/itemPhoto';
 import type { Category, ClothingItem } from '../../domain/records';
 import { getIllustrationAspectRatio } from '../garments/garmentShapes';
 
-export function createPiece(categories: Category[], item: ClothingItem): Piece {
+export function createLayoutPiece(categories: Category[], item: ClothingItem): LayoutPiece {
   const photo = getDisplayedPhoto(item);
   return {
     itemId: item.id,

@@ -18,7 +18,7 @@ const RETURN_TIMING = { duration: 180 };
 export function SwipeArea({ onStep, children }: Props): ReactElement {
   const offset = useSharedValue(0);
   const gesture = usePanGesture({
-    testID: 'calendar-swipe',
+    testID: 'swipe-area',
     runOnJS: true,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],

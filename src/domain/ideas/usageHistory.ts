@@ -15,7 +15,7 @@ interface PairCount {
 }
 
 /** What the saved outfits, and the wears before today, record about an item. */
-export interface History {
+export interface UsageHistory {
   /** Returns the counts by the id of each item that has appeared with `itemId`. */
   getPairCounts: (itemId: string) => ReadonlyMap<string, PairCount>;
   /** Returns null for an item with no wear in the last `HISTORY_DAYS`. */
@@ -61,7 +61,7 @@ function getWearIndex(wears: WearEntry[], today: string): Map<string, ItemWears>
 }
 
 /** Wears on `today` are ignored, so that wearing an idea does not change the ranking. */
-export function createHistory(data: AppData, today: string): History {
+export function createUsageHistory(data: AppData, today: string): UsageHistory {
   const outfitsByItem = groupOutfitsByItem(data.outfits);
   const wearsByItem = getWearIndex(data.wears, today);
   const pairCountsByItem = new Map<string, Map<string, PairCount>>();

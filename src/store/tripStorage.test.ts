@@ -1,9 +1,9 @@
-import { addPairingRule } from '../src/domain/ideas/pairingRules';
-import { packTrip } from '../src/domain/trips/packing';
-import { createBackupFile, restoreFile } from './backups';
-import { buildData, buildTrip, context } from './builders';
-import { createDevice, launchStore, setUpStoreTests } from './launchStore';
-import { buildGarments } from './wardrobeModel';
+import { createBackupFile, restoreFile } from '../../test/backups';
+import { buildData, buildTrip, context } from '../../test/builders';
+import { createDevice, launchStore, setUpStoreTests } from '../../test/launchStore';
+import { buildGarments } from '../../test/wardrobeModel';
+import { addPairingRule } from '../domain/ideas/pairingRules';
+import { packTrip } from '../domain/trips/packing';
 
 setUpStoreTests();
 
