@@ -5,7 +5,6 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { Text } from '../../components/Text';
 import { listPairs } from '../../domain/collections';
 import { addPairingRule, deletePairingRule } from '../../domain/ideas/pairingRules';
-import {} from '../../domain/ideas/reasons';
 import type { ClothingItem } from '../../domain/records';
 import { useCommit } from '../../hooks/useCommit';
 import { useServices } from '../../hooks/useServices';

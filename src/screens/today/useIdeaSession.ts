@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import {} from '../../domain/calendar/selection';
 import { findById, hasSameIds, toggleValue } from '../../domain/collections';
 import { suggestIdea, type IdeaRequest, type Suggestion } from '../../domain/ideas/suggestions';
 import type { Weather } from '../../domain/records';

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -6,7 +6,13 @@ import { ColourDot } from '../../components/ColourDot';
 import { Field } from '../../components/Field';
 import { Fill, Row } from '../../components/layout';
 import { Sheet } from '../../components/overlays/Sheet';
-import { getFilterLabel, hasFilter, listFilterGroups, toggleFilter } from '../../domain/itemFilter';
+import {
+  getFilterLabel,
+  hasFilter,
+  listFilterGroups,
+  toggleFilter,
+  type ItemFilter,
+} from '../../domain/itemFilter';
 import { ITEM_SORT_LABELS, sortNewestFirst } from '../../domain/itemSort';
 import { ITEM_SORTS } from '../../domain/records';
 import { formatCount } from '../../domain/text';
@@ -56,13 +62,11 @@ export function FilterSheet({ query, onClose }: Props): ReactElement {
         <Field key={title} label={title}>
           <Row $wraps>
             {options.map((option) => (
-              <Chip
+              <FilterChip
                 key={option.value}
-                role="checkbox"
-                label={getFilterLabel(option)}
-                leading={option.field === 'colour' && <ColourDot colour={option.value} size={14} />}
+                filter={option}
                 isSelected={hasFilter(filters, option)}
-                onPress={() => setFilters(toggleFilter(filters, option))}
+                setFilters={setFilters}
               />
             ))}
           </Row>
@@ -71,3 +75,24 @@ export function FilterSheet({ query, onClose }: Props): ReactElement {
     </Sheet>
   );
 }
+
+interface FilterChipProps extends Pick<WardrobeQuery, 'setFilters'> {
+  filter: ItemFilter;
+  isSelected: boolean;
+}
+
+const FilterChip = memo(function FilterChip({
+  filter,
+  isSelected,
+  setFilters,
+}: FilterChipProps): ReactElement {
+  return (
+    <Chip
+      role="checkbox"
+      label={getFilterLabel(filter)}
+      leading={filter.field === 'colour' && <ColourDot colour={filter.value} size={14} />}
+      isSelected={isSelected}
+      onPress={() => setFilters((filters) => toggleFilter(filters, filter))}
+    />
+  );
+});

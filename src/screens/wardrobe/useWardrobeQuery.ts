@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type Dispatch, type SetStateAction } from 'react';
 import { groupItemsByCategory } from '../../domain/categories';
 import { findById } from '../../domain/collections';
 import { filterItems, type ItemFilter } from '../../domain/itemFilter';
@@ -15,7 +15,7 @@ export interface WardrobeQuery {
   text: string;
   setText: (text: string) => void;
   filters: ItemFilter[];
-  setFilters: (filters: ItemFilter[]) => void;
+  setFilters: Dispatch<SetStateAction<ItemFilter[]>>;
   /** The items that pass the category, filters and search, in the chosen order. */
   results: ClothingItem[];
 }
