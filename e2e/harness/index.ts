@@ -2,4 +2,4 @@ export { captureScreen } from './captureScreen';
 export { TODAY } from './environment';
 export { attachPhoto, buildSampleData } from './fixtures';
 export { chooseFiles, createGarmentPhoto } from './garmentPhotos';
-export { openPreview, reloadPreview } from './openPreview';
+export { openPreview, reloadPreview, type PreviewSource } from './openPreview';

@@ -5,6 +5,8 @@ import { buildPhotoFixture, type Fixture } from './fixtures';
 import { simulateFontScale } from './simulateFontScale';
 import { variant } from './variants';
 
+export type PreviewSource = ScenarioName | Fixture;
+
 let photoFixture: Promise<Fixture> | undefined;
 
 async function serveFixture(page: Page, { data, files = {} }: Fixture): Promise<void> {
@@ -28,7 +30,7 @@ async function emulateDevice(page: Page): Promise<void> {
  * Loads the preview and waits until the app hides its splash screen. `source` is a scenario or the
  * data itself. Without it, the app starts empty and keeps its data across reloads.
  */
-export async function openPreview(page: Page, source?: ScenarioName | Fixture): Promise<void> {
+export async function openPreview(page: Page, source?: PreviewSource): Promise<void> {
   const photoDirectory = process.env.PHOTO_DIRECTORY;
   if (source === 'sample' && photoDirectory) {
     photoFixture ??= buildPhotoFixture(photoDirectory);

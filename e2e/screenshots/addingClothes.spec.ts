@@ -9,8 +9,9 @@ import {
   chooseFiles,
   createGarmentPhoto,
   openPreview,
+  type PreviewSource,
 } from '../harness';
-import { press } from '../harness/actions';
+import { getButton, press } from '../harness/actions';
 import type { PhotoFile } from '../harness/garmentPhotos';
 
 const TOP_ICONS = ['jumper', 'shirt', 'tshirt'] as const;
@@ -38,11 +39,7 @@ async function loadPhotos(count: number): Promise<PhotoFile[]> {
   );
 }
 
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function openEditor(page: Page, source?: Parameters<typeof openPreview>[1]) {
+async function openEditor(page: Page, source?: PreviewSource) {
   await openPreview(page, source);
   await press(page, 'Add item');
 }

@@ -1,10 +1,16 @@
 import { expect, test, type Page } from '@playwright/test';
-import { buildSampleData, captureScreen, chooseFiles, openPreview } from '../harness';
+import {
+  buildSampleData,
+  captureScreen,
+  chooseFiles,
+  openPreview,
+  type PreviewSource,
+} from '../harness';
 import { press } from '../harness/actions';
 
 const BACKUP_PATH = 'test/fixtures/version1/backup.zip';
 
-async function openSettings(page: Page, source: Parameters<typeof openPreview>[1]) {
+async function openSettings(page: Page, source: PreviewSource) {
   await openPreview(page, source);
   await press(page, 'Settings', 'tab');
   await page.getByRole('button', { name: /^Restore/ }).scrollIntoViewIfNeeded();

@@ -1,29 +1,12 @@
 import { expect, test, type Page } from '@playwright/test';
 import type { AppData } from '../../src/domain/appData';
 import { buildWear } from '../../test/builders';
-import { buildSampleData, captureScreen, openPreview, TODAY } from '../harness';
-import { press } from '../harness/actions';
+import { buildSampleData, captureScreen, openPreview, TODAY, type PreviewSource } from '../harness';
+import { openOutfitsSegment, press, scrollToHeading } from '../harness/actions';
 
-async function openCalendar(page: Page, source?: Parameters<typeof openPreview>[1]) {
+async function openCalendar(page: Page, source?: PreviewSource) {
   await openPreview(page, source);
-  await page.getByLabel('Outfits', { exact: true }).click();
-  await press(page, 'Calendar', 'radio');
-}
-
-/** Scrolls the heading to the top of its scroll view. */
-async function scrollToHeading(page: Page, name: string) {
-  await page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
-    heading.style.scrollMarginTop = '28px';
-    heading.scrollIntoView();
-  });
-}
-
-function buildSparseData(): AppData {
-  const data = buildSampleData();
-  const items = data.items
-    .slice(0, 3)
-    .map((item) => ({ ...item, price: null, brand: null, purchaseDate: null }));
-  return { ...data, items, outfits: [], trips: [], pairingRules: [], wears: [] };
+  await openOutfitsSegment(page, 'Calendar');
 }
 
 /** A wear and a plan for today with the longest texts, and two earlier plans. */
@@ -33,7 +16,7 @@ function buildBusyData(): AppData {
   outfit.name = 'The very long name of an outfit for a cold Monday at the office'.slice(0, 60);
   const plan = { status: 'planned' as const, itemIds: otherOutfit.itemIds };
   data.wears.push(
-    buildWear({ itemIds: outfit.itemIds, outfitId: outfit.id, note: 'Lunch with Sam. '.repeat(6) }),
+    buildWear({ itemIds: outfit.itemIds, outfitId: outfit.id, note: 'Lunch in town. '.repeat(6) }),
     buildWear({ ...plan, outfitId: otherOutfit.id }),
     buildWear({ ...plan, date: '2027-01-08' }),
     buildWear({ ...plan, date: '2027-01-06', tripId: data.trips[0].id }),
@@ -139,43 +122,4 @@ test('wear history of an item', async ({ page }) => {
   await press(page, 'Wear today');
   await scrollToHeading(page, 'Last six months');
   await captureScreen(page, 'calendar-item-history');
-});
-
-test('insights with no clothes', async ({ page }) => {
-  await openPreview(page);
-  await press(page, 'Insights');
-  await captureScreen(page, 'insights-empty');
-});
-
-test('insights with little data', async ({ page }) => {
-  await openPreview(page, { data: buildSparseData() });
-  await press(page, 'Insights');
-  await captureScreen(page, 'insights-sparse');
-  await scrollToHeading(page, 'Most worn');
-  await captureScreen(page, 'insights-sparse-rankings');
-  await scrollToHeading(page, 'Sales');
-  await captureScreen(page, 'insights-sparse-money');
-});
-
-test('insights', async ({ page }) => {
-  await openPreview(page, 'sample');
-  await press(page, 'Insights');
-  await captureScreen(page, 'insights-overview');
-  await press(page, 'Colour', 'radio');
-  for (const heading of ['What you own', 'Cost per wear', 'Waiting to be worn', 'Spending']) {
-    await scrollToHeading(page, heading);
-    await captureScreen(page, `insights-${heading.toLowerCase().replaceAll(' ', '-')}`);
-  }
-  await press(page, '30 days', 'radio');
-  await scrollToHeading(page, 'Wears');
-  await captureScreen(page, 'insights-30-days');
-  await press(page, 'Show wears as a list');
-  await captureScreen(page, 'insights-list');
-});
-
-test('insights over ten years', async ({ page }) => {
-  await openPreview(page, 'large');
-  await press(page, 'Insights');
-  await press(page, 'All time', 'radio');
-  await captureScreen(page, 'insights-large');
 });

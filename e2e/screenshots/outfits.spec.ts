@@ -1,6 +1,6 @@
 import { test, type Page } from '@playwright/test';
 import { buildData, buildItem, buildOutfit } from '../../test/builders';
-import { buildSampleData, captureScreen, openPreview } from '../harness';
+import { buildSampleData, captureScreen, openPreview, type PreviewSource } from '../harness';
 import { press } from '../harness/actions';
 
 const LAYOUT_CATEGORIES = [
@@ -14,7 +14,7 @@ const LAYOUT_CATEGORIES = [
   'Shoes',
 ];
 
-async function openOutfits(page: Page, source: Parameters<typeof openPreview>[1]) {
+async function openOutfits(page: Page, source?: PreviewSource) {
   await openPreview(page, source);
   await press(page, 'Outfits', 'tab');
 }
@@ -39,7 +39,7 @@ test('outfit lists', async ({ page }) => {
 });
 
 test('no outfits', async ({ page }) => {
-  await openOutfits(page, undefined);
+  await openOutfits(page);
   await captureScreen(page, 'outfits-empty');
   await press(page, 'Add outfit');
   await captureScreen(page, 'builder-no-items');

@@ -1,14 +1,11 @@
 import { expect, test, type Page } from '@playwright/test';
 import { captureScreen, chooseFiles, createGarmentPhoto, openPreview } from '../harness';
+import { getButton } from '../harness/actions';
 import { variantName } from '../harness/variants';
 
 type Fractions = [x: number, y: number];
 
 const SLOW_PHONE_THROTTLING_RATE = 20;
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openTool(page: Page, name: 'Crop' | 'Touch up'): Promise<void> {
   await openPreview(page, 'sample');

@@ -2,19 +2,14 @@ import { test, type Page } from '@playwright/test';
 import type { AppData } from '../../src/domain/appData';
 import { deleteItems } from '../../src/domain/items';
 import { buildData, buildItem, buildWear } from '../../test/builders';
-import { buildSampleData, captureScreen, openPreview, TODAY } from '../harness';
-import { press } from '../harness/actions';
+import { buildSampleData, captureScreen, openPreview, TODAY, type PreviewSource } from '../harness';
+import { openOutfitsSegment, press } from '../harness/actions';
 
 const LONG_NAME = 'Hand-knitted Fair Isle jumper from the market in Lerwick XXL';
 
-async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByLabel(name, { exact: true }).click();
-}
-
-async function openToday(page: Page, source: Parameters<typeof openPreview>[1]): Promise<void> {
+async function openToday(page: Page, source: PreviewSource): Promise<void> {
   await openPreview(page, source);
-  await openTab(page, 'Outfits');
-  await press(page, 'Today', 'radio');
+  await openOutfitsSegment(page, 'Today');
 }
 
 function findItemId(data: AppData, name: string): string {
@@ -51,7 +46,7 @@ test('idea', async ({ page }) => {
   await press(page, 'Wear this');
   await page.getByTestId('wear-entry').scrollIntoViewIfNeeded();
   await captureScreen(page, 'today-worn');
-  await openTab(page, 'Settings');
+  await press(page, 'Settings', 'tab');
   await press(page, 'Pairing rules');
   await captureScreen(page, 'today-pairing-rules');
 });
@@ -68,7 +63,7 @@ test('empty wardrobe', async ({ page }) => {
   await openToday(page, { data: buildData() });
   await press(page, 'Cold', 'radio');
   await captureScreen(page, 'today-empty');
-  await openTab(page, 'Settings');
+  await press(page, 'Settings', 'tab');
   await press(page, 'Pairing rules');
   await captureScreen(page, 'today-pairing-rules-empty');
 });
@@ -117,7 +112,7 @@ test('replacements', async ({ page }) => {
   const items = data.items.map((item) => ({ ...item, isInLaundry: item.name === 'Oxford shirt' }));
   const outfits = data.outfits.filter(({ name }) => name === 'Office Monday');
   await openPreview(page, { data: { ...data, items, outfits } });
-  await openTab(page, 'Outfits');
+  await press(page, 'Outfits', 'tab');
   await press(page, 'Office Monday');
   await page.getByText('Best match').last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'today-replacements');

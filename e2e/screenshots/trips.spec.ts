@@ -1,14 +1,13 @@
 import { test, type Page } from '@playwright/test';
 import { buildData, buildItem, buildTrip } from '../../test/builders';
-import { buildSampleData, captureScreen, openPreview } from '../harness';
-import { press } from '../harness/actions';
+import { buildSampleData, captureScreen, openPreview, type PreviewSource } from '../harness';
+import { openOutfitsSegment, press } from '../harness/actions';
 
 const LONG_NAME = 'Walking the whole of the West Highland Way with the cousins';
 
-async function openTrips(page: Page, source: Parameters<typeof openPreview>[1]): Promise<void> {
+async function openTrips(page: Page, source: PreviewSource): Promise<void> {
   await openPreview(page, source);
-  await page.getByLabel('Outfits', { exact: true }).click();
-  await press(page, 'Trips', 'radio');
+  await openOutfitsSegment(page, 'Trips');
 }
 
 async function chooseLastDay(page: Page, date: string): Promise<void> {
