@@ -72,3 +72,12 @@ test('"Save as image" writes a 2,048 px picture of the outfit', async ({ page })
   expect(await image.metadata()).toMatchObject({ format: 'png', width: 2048, height: 2048 });
   expect((await image.stats()).channels[0].stdev).toBeGreaterThan(20);
 });
+
+test('dragging a sheet down by its title closes it', async ({ page }) => {
+  await openPreview(page, 'sample');
+  await press(page, 'Filter and sort');
+
+  await dragBy(page, page.getByRole('heading', { name: 'Filter and sort' }), 0, 250);
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

@@ -1,4 +1,5 @@
 import { use, type ReactElement } from 'react';
+import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { BottomInsetContext } from '../../components/BottomInsetContext';
 import { ChipRow } from '../../components/ChipRow';
@@ -28,6 +29,8 @@ const BACKGROUND_LABELS: Record<CanvasBackground, string> = {
   white: 'White',
 };
 
+const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
+
 /** The floating toolbar, below a row that nudges the selected piece or picks the background. */
 export function CanvasToolbar({ editor, background, selectedId, onDeselect }: Props): ReactElement {
   const { arrangement, placements, setPlacements, applyChanges } = editor;
@@ -52,14 +55,15 @@ export function CanvasToolbar({ editor, background, selectedId, onDeselect }: Pr
             ))
           ) : (
             <Row $gap={0}>
-              {NUDGES.map(({ label, icon, transform }) => (
-                <IconButton
-                  key={label}
-                  icon={icon}
-                  label={label}
-                  isPlain
-                  onPress={() => setPlacements(transformPiece(placements, itemId, transform))}
-                />
+              {NUDGES.map(({ label, icon, isIconMirrored, transform }) => (
+                <View key={label} style={isIconMirrored && MIRRORED_STYLE}>
+                  <IconButton
+                    icon={icon}
+                    label={label}
+                    isPlain
+                    onPress={() => setPlacements(transformPiece(placements, itemId, transform))}
+                  />
+                </View>
               ))}
             </Row>
           )}
@@ -91,7 +95,7 @@ export function CanvasToolbar({ editor, background, selectedId, onDeselect }: Pr
           onPress={onDeselect}
         />
         <ToolbarButton
-          icon="refresh-outline"
+          icon="color-wand-outline"
           label="Reset"
           isDisabled={arrangement.placements.length === 0 && arrangement.background === null}
           onPress={() => applyChanges({ placements: [], background: null })}

@@ -4,6 +4,8 @@ import type { Transform } from '../../domain/flatLay/edits';
 interface Nudge {
   label: string;
   icon: IconName;
+  /** Ionicons has only a clockwise arrow. */
+  isIconMirrored?: boolean;
   transform: Transform;
 }
 
@@ -19,6 +21,11 @@ export const NUDGES: Nudge[] = [
   { label: 'Move right', icon: 'arrow-forward', transform: { x: MOVE_STEP } },
   { label: 'Move up', icon: 'arrow-up', transform: { y: -MOVE_STEP } },
   { label: 'Move down', icon: 'arrow-down', transform: { y: MOVE_STEP } },
-  { label: 'Rotate left', icon: 'return-up-back', transform: { rotation: -ROTATION_STEP } },
-  { label: 'Rotate right', icon: 'return-up-forward', transform: { rotation: ROTATION_STEP } },
+  {
+    label: 'Rotate left',
+    icon: 'refresh',
+    isIconMirrored: true,
+    transform: { rotation: -ROTATION_STEP },
+  },
+  { label: 'Rotate right', icon: 'refresh', transform: { rotation: ROTATION_STEP } },
 ];
