@@ -27,9 +27,9 @@ function openFileInput(selectionLimit: number): Promise<PickResult> {
 function drawBitmap(
   width: number,
   height: number,
-  draw: (context: OffscreenCanvasRenderingContext2D) => void,
+  draw: (context: CanvasRenderingContext2D) => void,
 ): Bitmap {
-  const canvas = new OffscreenCanvas(width, height);
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) {
     throw new Error(`Cannot create a 2D context of ${width}x${height} pixels`);
@@ -46,8 +46,9 @@ function drawBitmap(
         target.drawImage(canvas, -rectangle.x, -rectangle.y),
       ),
     encode: async (format) => {
-      const blob = await canvas.convertToBlob({ type: `image/${format}`, quality: LOSSY_QUALITY });
-      return new Uint8Array(await blob.arrayBuffer());
+      // Chromium's `toBlob` waits for an idle period, which can take its full timeout of 1 s.
+      const response = await fetch(canvas.toDataURL(`image/${format}`, LOSSY_QUALITY));
+      return response.bytes();
     },
     release: () => {
       canvas.width = 0;
@@ -55,14 +56,14 @@ function drawBitmap(
   };
 }
 
-function fitImage(source: OffscreenCanvas | HTMLImageElement, maxSide: number): Bitmap {
+function fitImage(source: HTMLCanvasElement | HTMLImageElement, maxSide: number): Bitmap {
   const scale = Math.min(1, maxSide / Math.max(source.width, source.height));
   const width = Math.max(1, Math.round(source.width * scale));
   const height = Math.max(1, Math.round(source.height * scale));
   return drawBitmap(width, height, (context) => context.drawImage(source, 0, 0, width, height));
 }
 
-function rotateImage(source: OffscreenCanvas, degrees: number): Bitmap {
+function rotateImage(source: HTMLCanvasElement, degrees: number): Bitmap {
   const [width, height] =
     degrees % 180 === 0 ? [source.width, source.height] : [source.height, source.width];
   return drawBitmap(width, height, (context) => {

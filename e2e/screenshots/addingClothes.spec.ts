@@ -60,12 +60,9 @@ async function addPhoto(page: Page, photos: PhotoFile[]) {
 /** Makes the encoding of every later cut-out hang, which holds the progress state on screen. */
 async function stallCutouts(page: Page) {
   await page.evaluate(() => {
-    const { convertToBlob } = OffscreenCanvas.prototype;
-    OffscreenCanvas.prototype.convertToBlob = function (options) {
-      return options?.type === 'image/webp'
-        ? new Promise(() => {})
-        : convertToBlob.call(this, options);
-    };
+    const { fetch } = window;
+    window.fetch = (url) =>
+      String(url).startsWith('data:image/webp') ? new Promise(() => {}) : fetch(url);
   });
 }
 
