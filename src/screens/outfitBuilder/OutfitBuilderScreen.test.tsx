@@ -1,26 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { buildData, buildItem, buildOccasion, buildOutfit, NOW } from '../../../test/builders';
+import { buildData, buildItem, buildOutfit, NOW } from '../../../test/builders';
+import { data, jeans, openOutfits, shirt, tee, work } from '../../../test/outfitScreens';
 import { renderApp } from '../../../test/renderApp';
-import { updateSettings } from '../../domain/appData';
-
-const tee = buildItem({ name: 'White tee' });
-const shirt = buildItem({ name: 'Linen shirt' });
-const jeans = buildItem({ name: 'Jeans', categoryId: 'bottoms' });
-const work = buildOccasion({ name: 'Work' });
-const itemIds = [tee.id, jeans.id];
-const data = buildData({
-  items: [tee, shirt, jeans],
-  occasions: [work],
-  outfits: [
-    buildOutfit({ name: 'Look 2', itemIds, occasionId: work.id }),
-    buildOutfit({ name: 'Look 10', itemIds, updatedAt: '2026-12-01T12:00:00.000Z' }),
-  ],
-});
-
-function openOutfits(wardrobe = data) {
-  return renderApp({ data: updateSettings(wardrobe, { startTab: 'outfits' }) });
-}
 
 function buildNumberedItems(length) {
   return Array.from({ length }, (_, index) => buildItem({ name: `Top ${index + 1}` }));

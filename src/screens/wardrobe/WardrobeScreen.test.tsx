@@ -2,18 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildData, buildItem } from '../../../test/builders';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../test/renderApp';
+import { data, listTileNames } from '../../../test/wardrobeScreen';
 import { updateSettings } from '../../domain/appData';
-
-const tee = buildItem({ name: 'White tee', colour: 'White', price: 1500 });
-const scarf = buildItem({ name: 'Écharpe (wool)', categoryId: 'accessories', colour: 'dark navy' });
-const jeans = buildItem({ name: 'Jeans', categoryId: 'bottoms', colour: 'Navy', price: 6000 });
-const data = buildData({ items: [tee, scarf, jeans] });
-
-function listTileNames() {
-  return screen
-    .queryAllByTestId('item-tile')
-    .map(({ props }) => props.accessibilityLabel.split(', ')[0]);
-}
 
 describe('browsing', () => {
   it.each(['echarpe', '('])('finds "Écharpe (wool)" by %j', async (query) => {

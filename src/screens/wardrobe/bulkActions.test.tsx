@@ -2,17 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildData, buildItem, buildOutfit, buildWear } from '../../../test/builders';
 import { matchName } from '../../../test/matchName';
 import { renderApp } from '../../../test/renderApp';
-
-const tee = buildItem({ name: 'White tee', colour: 'White', price: 1500 });
-const scarf = buildItem({ name: 'Écharpe (wool)', categoryId: 'accessories', colour: 'dark navy' });
-const jeans = buildItem({ name: 'Jeans', categoryId: 'bottoms', colour: 'Navy', price: 6000 });
-const data = buildData({ items: [tee, scarf, jeans] });
-
-function listTileNames() {
-  return screen
-    .queryAllByTestId('item-tile')
-    .map(({ props }) => props.accessibilityLabel.split(', ')[0]);
-}
+import { data, jeans, listTileNames, scarf, tee } from '../../../test/wardrobeScreen';
 
 async function startSelection(wardrobe = data, name = 'White tee') {
   const app = await renderApp({ data: wardrobe });
