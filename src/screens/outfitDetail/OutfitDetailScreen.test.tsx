@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildOutfit } from '../../../test/builders';
-import { jeans, openOutfits, tee } from '../../../test/outfitScreens';
+import { data, jeans, openOutfits, tee } from '../../../test/outfitScreens';
 
 describe('the detail screen', () => {
   it('opens the copy after Duplicate', async () => {
