@@ -1,5 +1,6 @@
 import type { Rectangle } from '../domain/imaging/types';
 import type { DisplayedPhoto } from '../domain/itemPhoto';
+import { clampValue } from '../domain/numbers';
 import type { Bitmap, ImageFormat, PixelRectangle } from '../services/PhotoServices';
 import { assertEncodingSpace, writeDraftFile, type PipelineServices } from './draftFiles';
 
@@ -31,7 +32,7 @@ export function decodeFile(
 /** Converts `fractions` of the bitmap's size to a rectangle of at least one pixel inside it. */
 export function toPixelRectangle(bitmap: Bitmap, fractions: Rectangle): PixelRectangle {
   const convertRange = (start: number, length: number, size: number): [number, number] => {
-    const first = Math.min(size - 1, Math.max(0, Math.round(start * size)));
+    const first = clampValue(Math.round(start * size), 0, size - 1);
     const end = Math.min(size, Math.round((start + length) * size));
     return [first, Math.max(1, end - first)];
   };

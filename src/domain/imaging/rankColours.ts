@@ -1,4 +1,5 @@
 import { COLOUR_NAMES, type ColourName } from '../colours';
+import { clampValue } from '../numbers';
 import { SHADES } from './colourShades';
 import { findDominantColours } from './dominantColours';
 import { convertToLab, type LabColour } from './lab';
@@ -50,7 +51,7 @@ export function* rankColours(image: RgbaImage, mask: Mask | null): Task<ColourNa
 function estimateExposureGain(samples: readonly LabColour[]): number {
   const lightnesses = Float32Array.from(samples, ({ l }) => l).sort();
   const white = lightnesses[Math.floor(WHITE_QUANTILE * samples.length)];
-  return Math.min(MAXIMUM_GAIN, Math.max(1, WHITE_LIGHTNESS / white));
+  return clampValue(WHITE_LIGHTNESS / white, 1, MAXIMUM_GAIN);
 }
 
 /** Sorts the names by their distance to the nearest of `colours`, of which the first is the main. */

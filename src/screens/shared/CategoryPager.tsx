@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { Fill, Row } from '../../components/layout';
 import { groupItemsByCategory, sortCategories } from '../../domain/categories';
 import { resolveIds } from '../../domain/collections';
+import { clampValue } from '../../domain/numbers';
 import type { Category, ClothingItem } from '../../domain/records';
 import { useAppData } from '../../hooks/useAppData';
 import { GUTTER } from '../../theme/tokens';
@@ -78,7 +79,7 @@ export function CategoryPager({ items, selectedIds, renderPage, onSearch }: Prop
         onScroll={({ nativeEvent }) => {
           const position = nativeEvent.contentOffset.x / pageWidth;
           setHasSwiped(true);
-          selectPage(Math.max(0, Math.min(categories.length - 1, Math.round(position))));
+          selectPage(clampValue(Math.round(position), 0, categories.length - 1));
         }}
       >
         {categories.map((category, index) => (
