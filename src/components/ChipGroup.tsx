@@ -1,15 +1,7 @@
 import type { ReactElement } from 'react';
 import { Chip } from './Chip';
-import type { IconName } from './Icon';
 import { Row } from './layout';
-
-interface Props<Value> {
-  /** The accessible name of the group. */
-  label: string;
-  options: readonly { value: Value; label: string; icon?: IconName }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
+import type { SingleChoiceProps } from './SegmentedControl';
 
 /** Wrapping chips of which one is selected. */
 export function ChipGroup<Value extends string>({
@@ -17,7 +9,7 @@ export function ChipGroup<Value extends string>({
   options,
   value,
   onChange,
-}: Props<Value>): ReactElement {
+}: SingleChoiceProps<Value>): ReactElement {
   return (
     <Row role="radiogroup" aria-label={label} $wraps>
       {options.map((option) => (

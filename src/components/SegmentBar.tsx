@@ -1,9 +1,9 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { GUTTER, MAX_CONTENT_WIDTH } from '../theme/tokens';
-import { SegmentedControl } from './SegmentedControl';
+import { SegmentedControl, type SingleChoiceProps } from './SegmentedControl';
 
-interface Props<Value extends string> extends ComponentProps<typeof SegmentedControl<Value>> {
+interface Props<Value extends string> extends SingleChoiceProps<Value> {
   /** Set above a `ScrollBody`, to match its width on a tablet. */
   isCentred?: boolean;
 }

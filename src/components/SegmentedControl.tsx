@@ -8,11 +8,11 @@ import { Touchable } from './Touchable';
 export interface SegmentOption<Value> {
   value: Value;
   label: string;
-  /** Shown instead of `label`, which stays the accessible name. */
+  /** A chip shows it beside `label`. A segment shows it instead, and keeps `label` as its name. */
   icon?: IconName;
 }
 
-interface Props<Value> {
+export interface SingleChoiceProps<Value> {
   /** The accessible name of the group. */
   label: string;
   options: readonly SegmentOption<Value>[];
@@ -25,7 +25,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-}: Props<Value>): ReactElement {
+}: SingleChoiceProps<Value>): ReactElement {
   return (
     <Track role="radiogroup" aria-label={label}>
       {options.map((option) => {
