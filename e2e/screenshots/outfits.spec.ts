@@ -81,6 +81,13 @@ test('builder', async ({ page }) => {
   await captureScreen(page, 'builder-discard');
 });
 
+test('builder on an empty category', async ({ page }) => {
+  await openOutfits(page, { data: buildData({ items: [buildItem(), buildItem()] }) });
+  await press(page, 'Add outfit');
+  await press(page, 'Bottoms', 'radio');
+  await captureScreen(page, 'builder-empty-category');
+});
+
 test('canvas', async ({ page }) => {
   await openOutfits(page, 'sample');
   await openOutfit(page, 'Office Monday');
